@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from "@/app/navigation/types";
+
+export const routes: FeatureRoutes = {};

@@ -1,0 +1,23 @@
+import { NetworkError } from "./errors";
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Rejects with a `NetworkError` when the connection fails or the timeout elapses. */
+export async function fetchWithTimeout(request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  request.signal.addEventListener("abort", abortRequest);
+  try {
+    const response = await fetch(request, { signal: controller.signal });
+    const { status, headers } = response;
+    if (!headers.get("Content-Type")?.includes("json")) return response;
+    // The body is read here so that the timeout also covers a download that stalls.
+    return new Response((await response.text()) || null, { status, headers });
+  } catch (cause) {
+    throw new NetworkError(`No response to ${request.method} ${request.url}`, { cause });
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener("abort", abortRequest);
+  }
+}

@@ -1,0 +1,32 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { isTransientError } from "./api/errors";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: {
+      /** Set to false to skip the refetch that follows every change in the business. */
+      isLive?: boolean;
+      /** Overrides whether the query is stored for offline use. */
+      isPersisted?: boolean;
+    };
+  }
+}
+
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 2;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // A paused mutation would run at an unexpected time. Offline writes use the change queue.
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
