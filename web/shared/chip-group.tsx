@@ -1,0 +1,41 @@
+import { useId } from "preact/hooks";
+
+import { joinClassNames } from "./class-names";
+
+type ChipGroupProps<Value> = {
+  /** The group's accessible name. It is not shown. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  className?: string;
+};
+
+/** A single choice among chips, built on radio inputs for keyboard and screen reader support. */
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  className,
+}: ChipGroupProps<Value>) {
+  const name = useId();
+  return (
+    <div className={joinClassNames("chip-group", className)} role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <label
+          key={option.value}
+          className={joinClassNames("choice chip", option.value === value && "is-selected")}
+        >
+          <input
+            type="radio"
+            name={name}
+            checked={option.value === value}
+            onChange={() => onChange(option.value)}
+          />
+          {option.label}
+        </label>
+      ))}
+    </div>
+  );
+}
