@@ -1,0 +1,196 @@
+"""The sections that invoices and receipts are composed of."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from typing import Any
+
+from reportlab.platypus import Flowable, Table
+
+from slipway.core.formatting import RegionalFormatter, format_duration
+from slipway.documents import theme
+from slipway.documents.layout import Cell, build_table
+from slipway.documents.statement import ChargeItem, Charges, LedgerEntry, Statement
+from slipway.documents.text import Text, draw_line, measure_text, shrink_to_fit
+from slipway.documents.theme import BODY, BODY_STRONG, CAPTION, HEADLINE, TextStyle
+
+COLUMN_GAP = 14
+HEADLINE_WIDTH = 160
+AMOUNT_WIDTH = 100
+MIDDLE_COLUMN_WIDTH = 104
+TOTALS_WIDTH = 260
+HIGHLIGHT_OVERHANG = 10
+
+AmountRow = tuple[str, Decimal]
+
+
+def describe_balance(balance: Decimal) -> AmountRow:
+    return ("Credit", -balance) if balance < 0 else ("Balance due", balance)
+
+
+def list_charge_totals(charges: Charges, formatter: RegionalFormatter) -> list[AmountRow]:
+    """Return the rows that add up to the total."""
+    rows = [("Subtotal", charges.subtotal)]
+    if charges.delivery_fee is not None:
+        rows.append(("Delivery", charges.delivery_fee))
+    if charges.tax_pct:
+        rows.append((f"Tax {formatter.format_percent(charges.tax_pct)}", charges.tax))
+    return rows
+
+
+def describe_charge_item(item: ChargeItem, formatter: RegionalFormatter) -> str | None:
+    if item.starts_at and item.ends_at:
+        return formatter.format_date_time_range(item.starts_at, item.ends_at)
+    return item.detail
+
+
+class StatusMark(Flowable):
+    """A right-aligned pill, such as the paid mark."""
+
+    def __init__(self, label: str, is_positive: bool) -> None:
+        super().__init__()
+        self._label = label
+        color = theme.SUCCESS if is_positive else theme.MUTED
+        self._style = TextStyle(size=10, weight="Bold", color=color)
+        self._fill_color = theme.SUCCESS_TINT if is_positive else theme.BORDER
+        self.height = 22
+        self.spaceBefore = 4
+
+    def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
+        self.width = available_width
+        return self.width, self.height
+
+    def draw(self) -> None:
+        pill_width = measure_text(self._label, self._style) + self.height
+        left = self.width - pill_width
+        self.canv.setFillColor(self._fill_color)
+        self.canv.roundRect(left, 0, pill_width, self.height, self.height / 2, stroke=0, fill=1)
+        draw_line(self.canv, self._label, self._style, left + self.height / 2, 7.4)
+
+
+class BalanceBar(Flowable):
+    """The highlighted last row of the totals, which overhangs them on both sides."""
+
+    def __init__(self, label: str, amount_text: str, is_settled: bool) -> None:
+        super().__init__()
+        self._label = label
+        self._amount_text = amount_text
+        self._fill_color = theme.SUCCESS_TINT if is_settled else theme.GOLD_TINT
+        self.width, self.height = TOTALS_WIDTH, 34
+        self.hAlign = "RIGHT"
+        self.spaceBefore = 6
+
+    def draw(self) -> None:
+        style = TextStyle(size=11, weight="Bold")
+        bar_width = self.width + 2 * HIGHLIGHT_OVERHANG
+        self.canv.setFillColor(self._fill_color)
+        self.canv.roundRect(-HIGHLIGHT_OVERHANG, 0, bar_width, self.height, 7, stroke=0, fill=1)
+        draw_line(self.canv, self._label, style, 0, 13)
+        draw_line(self.canv, self._amount_text, style.align_right(), self.width, 13)
+
+
+class StatementSections:
+    def __init__(self, statement: Statement, formatter: RegionalFormatter, width: float) -> None:
+        self._statement = statement
+        self._formatter = formatter
+        self._width = width
+
+    def build_summary(
+        self,
+        customer_label: str,
+        booking_notes: Sequence[str],
+        headline: AmountRow,
+        status_mark: StatusMark | None,
+    ) -> Table:
+        """Build the three columns under the header: customer, booking and headline amount."""
+        customer = self._statement.customer
+        phone = customer.phone and self._formatter.format_phone(customer.phone)
+        customer_cell: list[Flowable] = [
+            Text(customer_label, CAPTION, space_after=2),
+            Text(customer.name, BODY_STRONG),
+            *(Text(line) for line in (customer.email, phone) if line),
+        ]
+        booking_cell: list[Flowable] = [
+            Text("Booking", CAPTION, space_after=2),
+            Text(f"#{self._statement.booking_number}", BODY_STRONG),
+            *(Text(note) for note in booking_notes),
+        ]
+        headline_cell: list[Flowable] = [
+            Text(headline[0], CAPTION.align_right(), space_after=2),
+            self._build_amount(headline[1], HEADLINE, HEADLINE_WIDTH),
+            *([status_mark] if status_mark else []),
+        ]
+        text_width = self._width - HEADLINE_WIDTH
+        return build_table(
+            [[customer_cell, booking_cell, headline_cell]],
+            column_widths=[text_width * 0.55, text_width * 0.45, HEADLINE_WIDTH],
+            style_commands=[("RIGHTPADDING", (0, 0), (1, 0), COLUMN_GAP)],
+        )
+
+    def build_charge_table(self) -> Table:
+        rows = [self._build_charge_row(item) for item in self._statement.charges.items]
+        return self._build_ruled_table(("Item", "Duration"), rows)
+
+    def build_ledger_table(self) -> Table:
+        rows = [self._build_ledger_row(entry) for entry in self._statement.ledger_entries]
+        return self._build_ruled_table(("Payment", "Date"), rows)
+
+    def build_totals(self, rows_after_total: Sequence[AmountRow]) -> list[Flowable]:
+        charges, balance = self._statement.charges, self._statement.balance
+        styled_rows = [
+            *((row, BODY) for row in list_charge_totals(charges, self._formatter)),
+            (("Total", charges.total), BODY_STRONG),
+            *((row, BODY) for row in rows_after_total),
+        ]
+        table = build_table(
+            [
+                [Text(label, style), self._build_amount(amount, style, AMOUNT_WIDTH)]
+                for (label, amount), style in styled_rows
+            ],
+            column_widths=[TOTALS_WIDTH - AMOUNT_WIDTH, AMOUNT_WIDTH],
+            row_padding=4,
+        )
+        table.hAlign = "RIGHT"
+        label, amount = describe_balance(balance)
+        return [table, BalanceBar(label, self._formatter.format_money(amount), balance <= 0)]
+
+    def _build_charge_row(self, item: ChargeItem) -> list[Cell]:
+        duration = ""
+        if item.starts_at and item.ends_at:
+            duration = format_duration(round((item.ends_at - item.starts_at).total_seconds() / 60))
+        detail = describe_charge_item(item, self._formatter)
+        return self._build_row(item.title, detail, duration, item.amount)
+
+    def _build_ledger_row(self, entry: LedgerEntry) -> list[Cell]:
+        date_text = self._formatter.format_date(entry.occurred_at)
+        return self._build_row(entry.label, entry.reference, date_text, entry.amount)
+
+    def _build_row(
+        self, title: str, detail: str | None, middle_text: str, amount: Decimal
+    ) -> list[Cell]:
+        title_cell: list[Flowable] = [Text(title, BODY_STRONG)]
+        if detail:
+            title_cell.append(Text(" ".join(detail.split()), CAPTION))
+        return [title_cell, Text(middle_text), self._build_amount(amount, BODY, AMOUNT_WIDTH)]
+
+    def _build_ruled_table(self, headings: tuple[str, str], rows: list[list[Cell]]) -> Table:
+        heading_row: list[Cell] = [Text(heading, BODY_STRONG) for heading in headings]
+        heading_row.append(Text("Amount", BODY_STRONG.align_right()))
+        style_commands: list[tuple[Any, ...]] = [
+            ("VALIGN", (0, 0), (-1, -1), "MIDDLE"),
+            ("RIGHTPADDING", (0, 0), (0, -1), COLUMN_GAP),
+            ("LINEBELOW", (0, 1), (-1, -1), 0.75, theme.BORDER),
+            ("LINEBELOW", (0, 0), (-1, 0), 1, theme.NAVY),
+        ]
+        title_width = self._width - MIDDLE_COLUMN_WIDTH - AMOUNT_WIDTH
+        return build_table(
+            [heading_row, *rows],
+            column_widths=[title_width, MIDDLE_COLUMN_WIDTH, AMOUNT_WIDTH],
+            row_padding=6.5,
+            style_commands=style_commands,
+            header_row_count=1,
+        )
+
+    def _build_amount(self, amount: Decimal, style: TextStyle, max_width: float) -> Text:
+        """Build an amount that shrinks instead of wrapping."""
+        text = self._formatter.format_money(amount)
+        return Text(text, shrink_to_fit(text, style.align_right(), max_width))
