@@ -1,0 +1,9 @@
+import type { FontSource } from "expo-font";
+
+import { fontFamilies } from "./theme";
+
+export const FONT_ASSETS: Record<string, FontSource> = {
+  [fontFamilies.regular]: require("../assets/fonts/Inter-Regular.ttf"),
+  [fontFamilies.semiBold]: require("../assets/fonts/Inter-SemiBold.ttf"),
+  [fontFamilies.bold]: require("../assets/fonts/Inter-Bold.ttf"),
+};

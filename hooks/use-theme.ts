@@ -1,0 +1,22 @@
+import { StyleSheet, useColorScheme } from "react-native";
+
+import { darkTheme, lightTheme, type Theme } from "@/constants/theme";
+
+export function useTheme(): Theme {
+  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+}
+
+/** Returns a hook for the style sheet of the current theme. `buildStyles` runs once per theme. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByTheme = new Map<Theme, Styles>();
+  function getStyles(theme: Theme): Styles {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  }
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}
