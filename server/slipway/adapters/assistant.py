@@ -17,6 +17,12 @@ class ConversationMessage:
 
 
 @dataclass(frozen=True)
+class FleetItemSummary:
+    name: str
+    type: str
+
+
+@dataclass(frozen=True)
 class Conversation:
     """`messages` are oldest first and end with the user message to answer."""
 
@@ -24,7 +30,7 @@ class Conversation:
     business_name: str
     currency: str
     local_now: datetime
-    fleet_item_names: Sequence[str]
+    fleet_items: Sequence[FleetItemSummary]
     is_owner: bool
 
 
