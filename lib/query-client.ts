@@ -1,6 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
 import { isTransientError } from "./api/errors";
+import { PERSISTED_QUERY_PREFIXES } from "./offline/cache-persistence";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -13,13 +14,12 @@ declare module "@tanstack/react-query" {
   }
 }
 
-export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
-
+const PERSISTED_GC_TIME_MS = 3 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -29,4 +29,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
+  for (const prefix of PERSISTED_QUERY_PREFIXES) {
+    queryClient.setQueryDefaults([prefix], { gcTime: PERSISTED_GC_TIME_MS });
+  }
+  return queryClient;
 }

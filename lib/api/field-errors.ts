@@ -21,6 +21,9 @@ const MESSAGES_BY_TYPE: Record<string, string> = {
   decimal_whole_digits: "This is too high.",
   decimal_max_places: "This has too many decimal places.",
   decimal_parsing: "Enter a number.",
+  invalid_amount: "Enter a number.",
+  ambiguous_amount: "This could be thousands or decimals. Leave out the thousands separator.",
+  amount_too_precise: "This has too many decimal places.",
   int_parsing: "Enter a whole number.",
   int_from_float: "Enter a whole number.",
 };

@@ -1,0 +1,91 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { Query, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from "@tanstack/react-query-persist-client";
+
+import { chunkedStorage } from "./chunked-storage";
+
+/** Increment when the shape of a persisted response changes. */
+const CACHE_VERSION = 1;
+const STORAGE_KEY = "slipway.cache";
+const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Leaves room for the change queue in the 6 MB that Android gives AsyncStorage. */
+export const MAX_CACHE_LENGTH = 3_000_000;
+
+export const PERSISTED_QUERY_PREFIXES = [
+  "session",
+  "bookings",
+  "calendar",
+  "fleet-items",
+  "delivery-zones",
+  "notifications",
+];
+
+function shouldPersistQuery({ queryKey, meta, state }: Query): boolean {
+  // The test is on data, not status: a query keeps its data through a failed refetch.
+  if (state.data === undefined) return false;
+  return meta?.isPersisted ?? PERSISTED_QUERY_PREFIXES.includes(String(queryKey[0]));
+}
+
+/** Keeps the session, then the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
+function serializeCache(client: PersistedClient): string {
+  const getPriority = ({ queryKey, state }: Pick<Query, "queryKey" | "state">): number =>
+    queryKey[0] === "session" ? Infinity : state.dataUpdatedAt;
+  let remainingLength = MAX_CACHE_LENGTH;
+  const queries = [...client.clientState.queries]
+    .sort((left, right) => getPriority(right) - getPriority(left))
+    .map((query) => ({
+      ...query,
+      promise: undefined,
+      state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => (remainingLength -= JSON.stringify(query).length) >= 0);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** The account is part of the buster, so a restore deletes the cache of any other account. */
+function getBuster(accountId: string | undefined): string {
+  return `${CACHE_VERSION}:${accountId}`;
+}
+
+export async function restoreCache(
+  queryClient: QueryClient,
+  accountId: string | undefined,
+): Promise<void> {
+  await persistQueryClientRestore({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: chunkedStorage, key: STORAGE_KEY }),
+    buster: getBuster(accountId),
+    maxAge: MAX_AGE_MS,
+    // The library deletes an unreadable cache before it rejects.
+  }).catch(() => undefined);
+  await queryClient.invalidateQueries({ refetchType: "none" });
+}
+
+/** Stores the cache after each change. Returns the unsubscribe function. */
+export function persistCache(queryClient: QueryClient, accountId: string): () => void {
+  let isSubscribed = true;
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    serialize: serializeCache,
+    storage: {
+      ...chunkedStorage,
+      // Writes are throttled, so one can fall due after sign-out has deleted the cache.
+      setItem: (key, value) => isSubscribed && chunkedStorage.setItem(key, value),
+    },
+  });
+  const unsubscribe = persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    buster: getBuster(accountId),
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  });
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
+}
