@@ -1,0 +1,57 @@
+"""Builds selects from response schemas, so that read routes load columns instead of objects."""
+
+from collections.abc import Iterable
+from typing import Any
+
+from pydantic import BaseModel
+from sqlalchemy import (
+    ColumnElement,
+    ColumnExpressionArgument,
+    Label,
+    Numeric,
+    Text,
+    cast,
+    func,
+    literal_column,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlmodel import SQLModel
+
+SqlExpression = ColumnExpressionArgument[Any]
+
+
+def get_schema_columns(
+    schema: type[BaseModel], model: type[SQLModel], **expressions: SqlExpression
+) -> list[Label[Any]]:
+    """Label `expressions`, and each other field of `schema` that is a column of `model`."""
+    table = SQLModel.metadata.tables[str(model.__tablename__)]
+    columns: dict[str, Any] = {
+        name: table.c[name] for name in schema.model_fields if name in table.c
+    }
+    columns.update(expressions)
+    return [column.label(name) for name, column in columns.items()]
+
+
+def build_json_object(columns: Iterable[Label[Any]]) -> ColumnElement[Any]:
+    arguments: list[ColumnElement[Any]] = []
+    for column in columns:
+        # A JSON number would be parsed as a float and lose its scale.
+        value = cast(column, Text) if isinstance(column.type, Numeric) else column
+        arguments += [inline_text(column.name), value]
+    return func.json_build_object(*arguments)
+
+
+def build_json_array(columns: Iterable[Label[Any]], *order_by: SqlExpression) -> ColumnElement[Any]:
+    """Aggregate the selected rows into an array of objects, which is empty for no rows."""
+    rows = func.json_agg(aggregate_order_by(build_json_object(columns), *order_by))
+    return func.coalesce(rows, literal_column("'[]'::json"))
+
+
+def inline_text(constant: str) -> ColumnElement[str]:
+    """A constant of the source code as an SQL literal, which lets a partial index match."""
+    return literal_column(f"'{constant}'", Text)
+
+
+def build_time_range(starts_at: Any, ends_at: Any) -> ColumnElement[Any]:
+    """The half-open range [starts_at, ends_at)."""
+    return func.tstzrange(starts_at, ends_at)
