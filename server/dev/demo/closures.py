@@ -1,0 +1,5 @@
+from slipway.core.context import BusinessContext
+
+
+async def seed_closures(context: BusinessContext) -> None:
+    """Runs as the owner, after the demo's bookings are stored."""

@@ -1,0 +1,5 @@
+from slipway.core.context import BusinessContext
+
+
+async def seed_notifications(context: BusinessContext) -> None:
+    """Runs as the owner, after the demo's bookings are stored."""

@@ -1,0 +1,3 @@
+from slipway.core.scheduler import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,3 @@
+from slipway.outbox.queueing import MessageHandler
+
+HANDLERS: dict[str, MessageHandler] = {}
