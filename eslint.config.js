@@ -41,8 +41,8 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    // Playwright names its fixture callback `use`, which the rule takes for React's.
+    // Playwright fixtures call `use`, and must destructure their first parameter even if empty.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

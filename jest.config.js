@@ -6,6 +6,7 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native-mocks.ts"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom))",
     "/node_modules/react-native-reanimated/plugin/",

@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { PendingChangesScreen } from "./pending-changes-screen";
+
+export const routes: FeatureRoutes = { screens: { PendingChanges: PendingChangesScreen } };

@@ -7,6 +7,7 @@ const FALLBACK_MESSAGE = "Something went wrong. Please try again.";
 
 const MESSAGES_BY_CODE: ErrorMessages = {
   network_error: "Can’t reach Slipway. Check your connection and try again.",
+  business_required: "You’re no longer a member of this business.",
   booking_conflict: "Already booked. Choose another time or craft.",
 };
 

@@ -3,10 +3,13 @@ import { NetworkError } from "./errors";
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Rejects with a `NetworkError` when the connection fails or the timeout elapses. */
-export async function fetchWithTimeout(request: Request): Promise<Response> {
+export async function fetchWithTimeout(
+  request: Request,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(abortRequest, timeoutMs);
   request.signal.addEventListener("abort", abortRequest);
   try {
     const response = await fetch(request, { signal: controller.signal });

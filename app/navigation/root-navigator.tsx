@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useMemo } from "react";
+
+import { isMemberSession, SessionContext, useSessionQuery } from "@/hooks/use-session";
+import { useTheme } from "@/hooks/use-theme";
+
+import { EntryNavigator } from "./entry-navigator";
+import { MemberNavigator } from "./member-navigator";
+
+interface RootNavigatorProps {
+  isSignedIn: boolean;
+  onReady: () => void;
+}
+
+export function RootNavigator({ isSignedIn, onReady }: RootNavigatorProps) {
+  const { colors, isDark } = useTheme();
+  const { data: session } = useSessionQuery({ enabled: isSignedIn });
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer
+      key={session?.business?.id}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      {isMemberSession(session) ? (
+        <SessionContext value={session}>
+          <MemberNavigator />
+        </SessionContext>
+      ) : (
+        <EntryNavigator isSignedIn={isSignedIn} session={session} />
+      )}
+    </NavigationContainer>
+  );
+}

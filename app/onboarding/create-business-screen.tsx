@@ -1,0 +1,158 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+
+import {
+  FormScreen,
+  FormSkeleton,
+  FormTextField,
+  QueryState,
+  Screen,
+  SelectField,
+  showToast,
+  StackHeader,
+  Text,
+} from "@/components/ui";
+import { useLocalesQuery } from "@/hooks/use-locales";
+import { useCreateBusinessMutation } from "@/hooks/use-onboarding";
+import { useSessionQuery } from "@/hooks/use-session";
+import { useSignOut } from "@/hooks/use-sign-out";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { applyFieldErrors } from "@/lib/api/field-errors";
+import type { LocaleOptions } from "@/lib/api/schema";
+import {
+  listCountryChoices,
+  listCurrencyChoices,
+  listTimeZoneChoices,
+  type LocaleChoice,
+} from "@/lib/locale-options";
+
+import { businessSchema, getDefaultValues, MAX_NAME_LENGTH } from "./business-form";
+
+function useHeaderProps() {
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  return {
+    title: "Set up your business",
+    leading: "back",
+    onLeadingPress: () => (navigation.canGoBack() ? navigation.goBack() : void signOut()),
+  } as const;
+}
+
+function BusinessForm({ locales }: { locales: LocaleOptions }) {
+  const account = useSessionQuery().data?.account;
+  const headerProps = useHeaderProps();
+  const createBusiness = useCreateBusinessMutation();
+  const [submitError, setSubmitError] = useState<string>();
+  const form = useForm({
+    resolver: zodResolver(businessSchema),
+    defaultValues: getDefaultValues(locales),
+  });
+
+  const submitForm = form.handleSubmit(async (values) => {
+    setSubmitError(undefined);
+    try {
+      await createBusiness.mutateAsync(values);
+      showToast({ message: `${values.name} is ready` });
+    } catch (error) {
+      if (!applyFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
+    }
+  });
+
+  function followCountry(countryCode: string): void {
+    const country = locales.countries.find(({ code }) => code === countryCode);
+    if (country) form.setValue("currency", country.currency, { shouldValidate: true });
+  }
+
+  const renderSelect = (
+    name: "country" | "timeZone" | "currency",
+    label: string,
+    options: LocaleChoice[],
+    hint?: string,
+  ) => (
+    <Controller
+      control={form.control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <SelectField
+          label={label}
+          placeholder="Choose"
+          hint={hint}
+          options={options}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={(value) => {
+            field.onChange(value);
+            if (name === "country") followCountry(value);
+          }}
+        />
+      )}
+    />
+  );
+
+  return (
+    <FormScreen
+      {...headerProps}
+      submitLabel="Create business"
+      onSubmit={submitForm}
+      isSubmitting={createBusiness.isPending}
+      error={submitError}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Business name"
+        hint="Customers see this on bookings and receipts."
+        autoCapitalize="words"
+        autoComplete="organization"
+        maxLength={MAX_NAME_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("ownerName")}
+      />
+      <FormTextField
+        control={form.control}
+        name="ownerName"
+        label="Your name"
+        autoCapitalize="words"
+        autoComplete="name"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      {renderSelect("country", "Country", listCountryChoices(locales))}
+      {renderSelect("timeZone", "Time zone", listTimeZoneChoices(locales))}
+      {renderSelect(
+        "currency",
+        "Currency",
+        listCurrencyChoices(locales),
+        "This can’t be changed after your first booking.",
+      )}
+      <FormTextField
+        control={form.control}
+        name="taxPct"
+        label="Sales tax"
+        placeholder="0"
+        suffix="%"
+        inputMode="decimal"
+        maxLength={10}
+      />
+      <Text variant="caption" color="muted" align="center">
+        Joining a team instead? Ask the owner to invite {account?.email ?? account?.phone}.
+      </Text>
+    </FormScreen>
+  );
+}
+
+export function CreateBusinessScreen() {
+  const localesQuery = useLocalesQuery();
+  const headerProps = useHeaderProps();
+
+  if (localesQuery.data) return <BusinessForm locales={localesQuery.data} />;
+  return (
+    <Screen header={<StackHeader {...headerProps} />}>
+      <QueryState query={localesQuery} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+
+import { DEFAULT_NOW, setNow } from "./clock";
+import { fetchFromMockApi, resetMockApi } from "./mock-api";
+
+process.env.EXPO_PUBLIC_API_URL = "https://api.slipway.test";
+
+beforeEach(async () => {
+  setNow(DEFAULT_NOW);
+  resetMockApi();
+  globalThis.fetch = fetchFromMockApi;
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
