@@ -3,25 +3,25 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import computed_field
+
+from slipway.core.schemas import ApiModel
 
 
-class FrozenModel(BaseModel):
-    model_config = ConfigDict(frozen=True)
-
-
-class ChargeItem(FrozenModel):
-    """A rental line (with times), or a delivery, adjustment or fee (with a `detail`)."""
+class ChargeItem(ApiModel):
+    """A rental line (with a fleet item and times), or another charge (with a `detail`)."""
 
     title: str
     amount: Decimal
     detail: str | None = None
+    fleet_item_id: UUID | None = None
     starts_at: datetime | None = None
     ends_at: datetime | None = None
 
 
-class Charges(FrozenModel):
+class Charges(ApiModel):
     """`subtotal` excludes `delivery_fee`; `total` includes it and `tax`."""
 
     items: tuple[ChargeItem, ...]
@@ -32,14 +32,24 @@ class Charges(FrozenModel):
     total: Decimal
 
 
-class BilledCustomer(FrozenModel):
+class Seller(ApiModel):
+    name: str
+    address: str
+    phone: str | None
+    email: str | None
+    tax_id: str
+    country: str
+    time_zone: str
+    currency: str
+
+
+class BilledCustomer(ApiModel):
     name: str
     email: str | None = None
     phone: str | None = None
 
 
-@dataclass(frozen=True)
-class LedgerEntry:
+class LedgerEntry(ApiModel):
     """A payment (positive `amount`) or a refund (negative `amount`)."""
 
     label: str
@@ -48,8 +58,7 @@ class LedgerEntry:
     reference: str | None = None
 
 
-@dataclass(frozen=True)
-class Statement:
+class Statement(ApiModel):
     booking_number: int
     issued_at: datetime
     customer: BilledCustomer
@@ -57,10 +66,12 @@ class Statement:
     ledger_entries: tuple[LedgerEntry, ...] = ()
     footer: str = ""
 
+    @computed_field  # type: ignore[prop-decorator]
     @property
     def paid_amount(self) -> Decimal:
         return sum((entry.amount for entry in self.ledger_entries), Decimal(0))
 
+    @computed_field  # type: ignore[prop-decorator]
     @property
     def balance(self) -> Decimal:
         return self.charges.total - self.paid_amount

@@ -5,7 +5,8 @@ from reportlab.platypus import Flowable, KeepTogether, Spacer
 from slipway.documents.letterhead import Letterhead
 from slipway.documents.pdf import render_pdf
 from slipway.documents.statement import InvoiceNumbers, Statement
-from slipway.documents.statement_sections import StatementSections, StatusMark, describe_balance
+from slipway.documents.statement_rows import describe_balance, list_ledger_rows
+from slipway.documents.statement_sections import StatementSections, StatusMark
 
 SECTION_GAP = 22
 TOTALS_GAP = 10
@@ -21,22 +22,28 @@ def render_invoice(letterhead: Letterhead, statement: Statement, numbers: Invoic
     notes = [f"Issued {formatter.format_date(statement.issued_at)}"]
     if numbers.replaced_number:
         notes.append(f"Replaces {numbers.replaced_number}")
-    status_mark = _build_paid_mark(statement)
-    if numbers.replacement_number:
-        status_mark = StatusMark(f"Replaced by {numbers.replacement_number}", is_positive=False)
-    ledger_rows = [
-        (f"{entry.label}, {formatter.format_month_day(entry.occurred_at)}", -entry.amount)
-        for entry in statement.ledger_entries
-    ]
+    ledger_rows = list_ledger_rows(statement, formatter)
 
     def build_content(width: float) -> list[Flowable]:
         sections = StatementSections(statement, formatter, width)
-        headline = describe_balance(statement.balance)
+        totals: list[Flowable]
+        if numbers.replacement_number:
+            # Nothing is owed on a replaced invoice, so it shows neither payments nor a balance.
+            mark = StatusMark(f"Replaced by {numbers.replacement_number}", is_positive=False)
+            headline = ("Total", statement.charges.total)
+            summary = sections.build_summary("Billed to", notes, headline, mark)
+            totals = [sections.build_totals([])]
+        else:
+            headline = describe_balance(statement.balance)
+            summary = sections.build_summary(
+                "Billed to", notes, headline, _build_paid_mark(statement)
+            )
+            totals = [sections.build_totals(ledger_rows), sections.build_balance_bar()]
         return [
-            sections.build_summary("Billed to", notes, headline, status_mark),
+            summary,
             Spacer(0, SECTION_GAP),
             sections.build_charge_table(),
-            KeepTogether([Spacer(0, TOTALS_GAP), *sections.build_totals(ledger_rows)]),
+            KeepTogether([Spacer(0, TOTALS_GAP), *totals]),
         ]
 
     return render_pdf(letterhead, "Invoice", numbers.number, build_content, statement.footer)
@@ -54,7 +61,7 @@ def render_receipt(letterhead: Letterhead, statement: Statement) -> bytes:
             sections.build_summary("Received from", notes, headline, _build_paid_mark(statement)),
             Spacer(0, SECTION_GAP),
             sections.build_charge_table(),
-            KeepTogether([Spacer(0, TOTALS_GAP), *totals]),
+            KeepTogether([Spacer(0, TOTALS_GAP), totals, sections.build_balance_bar()]),
             KeepTogether([Spacer(0, SECTION_GAP), sections.build_ledger_table()]),
         ]
 

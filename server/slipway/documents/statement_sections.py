@@ -9,7 +9,8 @@ from reportlab.platypus import Flowable, Table
 from slipway.core.formatting import RegionalFormatter, format_duration
 from slipway.documents import theme
 from slipway.documents.layout import Cell, build_table
-from slipway.documents.statement import ChargeItem, Charges, LedgerEntry, Statement
+from slipway.documents.statement import ChargeItem, LedgerEntry, Statement
+from slipway.documents.statement_rows import AmountRow, describe_balance, describe_charge_item, list_charge_totals
 from slipway.documents.text import Text, draw_line, measure_text, shrink_to_fit
 from slipway.documents.theme import BODY, BODY_STRONG, CAPTION, HEADLINE, TextStyle
 
@@ -19,28 +20,6 @@ AMOUNT_WIDTH = 100
 MIDDLE_COLUMN_WIDTH = 104
 TOTALS_WIDTH = 260
 HIGHLIGHT_OVERHANG = 10
-
-AmountRow = tuple[str, Decimal]
-
-
-def describe_balance(balance: Decimal) -> AmountRow:
-    return ("Credit", -balance) if balance < 0 else ("Balance due", balance)
-
-
-def list_charge_totals(charges: Charges, formatter: RegionalFormatter) -> list[AmountRow]:
-    """Return the rows that add up to the total."""
-    rows = [("Subtotal", charges.subtotal)]
-    if charges.delivery_fee is not None:
-        rows.append(("Delivery", charges.delivery_fee))
-    if charges.tax_pct:
-        rows.append((f"Tax {formatter.format_percent(charges.tax_pct)}", charges.tax))
-    return rows
-
-
-def describe_charge_item(item: ChargeItem, formatter: RegionalFormatter) -> str | None:
-    if item.starts_at and item.ends_at:
-        return formatter.format_date_time_range(item.starts_at, item.ends_at)
-    return item.detail
 
 
 class StatusMark(Flowable):
@@ -134,8 +113,8 @@ class StatementSections:
         rows = [self._build_ledger_row(entry) for entry in self._statement.ledger_entries]
         return self._build_ruled_table(("Payment", "Date"), rows)
 
-    def build_totals(self, rows_after_total: Sequence[AmountRow]) -> list[Flowable]:
-        charges, balance = self._statement.charges, self._statement.balance
+    def build_totals(self, rows_after_total: Sequence[AmountRow]) -> Table:
+        charges = self._statement.charges
         styled_rows = [
             *((row, BODY) for row in list_charge_totals(charges, self._formatter)),
             (("Total", charges.total), BODY_STRONG),
@@ -150,8 +129,12 @@ class StatementSections:
             row_padding=4,
         )
         table.hAlign = "RIGHT"
+        return table
+
+    def build_balance_bar(self) -> BalanceBar:
+        balance = self._statement.balance
         label, amount = describe_balance(balance)
-        return [table, BalanceBar(label, self._formatter.format_money(amount), balance <= 0)]
+        return BalanceBar(label, self._formatter.format_money(amount), is_settled=balance <= 0)
 
     def _build_charge_row(self, item: ChargeItem) -> list[Cell]:
         duration = ""

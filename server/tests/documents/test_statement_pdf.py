@@ -48,23 +48,23 @@ STATEMENT = Statement(
         tax=Decimal(12),
         total=Decimal(132),
     ),
-    ledger_entries=(LedgerEntry("Cash", STARTS_AT, Decimal(50)),),
+    ledger_entries=(LedgerEntry(label="Cash", occurred_at=STARTS_AT, amount=Decimal(50)),),
     footer="Zelle: pay@example.com",
 )
 NUMBERS = InvoiceNumbers("INV-000214")
 
 
 def render_test_invoice(letterhead=LETTERHEAD, numbers=NUMBERS, **statement_changes):
-    return render_invoice(letterhead, replace(STATEMENT, **statement_changes), numbers)
+    return render_invoice(letterhead, STATEMENT.model_copy(update=statement_changes), numbers)
 
 
 def render_test_receipt(letterhead=LETTERHEAD, **statement_changes):
-    return render_receipt(letterhead, replace(STATEMENT, **statement_changes))
+    return render_receipt(letterhead, STATEMENT.model_copy(update=statement_changes))
 
 
 def build_ledger(*amounts):
     return tuple(
-        LedgerEntry("Card" if amount > 0 else "Refund", STARTS_AT, Decimal(amount), "ref-77")
+        LedgerEntry(label="Card" if amount > 0 else "Refund", occurred_at=STARTS_AT, amount=Decimal(amount), reference="ref-77")
         for amount in amounts
     )
 
@@ -115,6 +115,7 @@ def test_invoice_names_its_predecessor_and_its_replacement():
 
     assert "Replaces INV-000213" in text
     assert "Replaced by INV-000215" in text
+    assert "Balance due" not in text
 
 
 @pytest.mark.parametrize(
