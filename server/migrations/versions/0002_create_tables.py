@@ -476,6 +476,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("booking_id", name=op.f("uq_delivery_booking_id")),
     )
     op.create_table(
+        "invoice",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("seller", postgresql.JSONB(), nullable=False),
+        sa.Column("customer", postgresql.JSONB(), nullable=False),
+        sa.Column("charges", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["booking.id"],
+            name=op.f("fk_invoice_booking_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice")),
+    )
+    op.create_index(op.f("ix_invoice_booking_id"), "invoice", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoice_business_id_number"), "invoice", ["business_id", "number"], unique=True
+    )
+    op.create_table(
         "outbox_message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -680,6 +704,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_outbox_message_booking_id"), table_name="outbox_message")
     op.drop_table("outbox_message")
+    op.drop_index(op.f("ix_invoice_business_id_number"), table_name="invoice")
+    op.drop_index(op.f("ix_invoice_booking_id"), table_name="invoice")
+    op.drop_table("invoice")
     op.drop_table("delivery")
     op.drop_index(
         "ix_booking_line_out", table_name="booking_line", postgresql_where=sa.text("state = 'out'")

@@ -10,7 +10,12 @@ from slipway.core.formatting import RegionalFormatter, format_duration
 from slipway.documents import theme
 from slipway.documents.layout import Cell, build_table
 from slipway.documents.statement import ChargeItem, LedgerEntry, Statement
-from slipway.documents.statement_rows import AmountRow, describe_balance, describe_charge_item, list_charge_totals
+from slipway.documents.statement_rows import (
+    AmountRow,
+    describe_balance,
+    describe_charge_item,
+    list_charge_totals,
+)
 from slipway.documents.text import Text, draw_line, measure_text, shrink_to_fit
 from slipway.documents.theme import BODY, BODY_STRONG, CAPTION, HEADLINE, TextStyle
 

@@ -64,7 +64,12 @@ def render_test_receipt(letterhead=LETTERHEAD, **statement_changes):
 
 def build_ledger(*amounts):
     return tuple(
-        LedgerEntry(label="Card" if amount > 0 else "Refund", occurred_at=STARTS_AT, amount=Decimal(amount), reference="ref-77")
+        LedgerEntry(
+            label="Card" if amount > 0 else "Refund",
+            occurred_at=STARTS_AT,
+            amount=Decimal(amount),
+            reference="ref-77",
+        )
         for amount in amounts
     )
 
