@@ -39,6 +39,7 @@ class JpegResponse(Response):
 def build_invoice_link(context: BusinessContext, invoice: Invoice) -> InvoiceLink:
     file_name = rendering.get_invoice_file_name(invoice)
     return InvoiceLink(
+        id=invoice.id,
         invoice_number=invoice.formatted_number,
         pdf_url=build_pdf_url(context, "invoice", invoice.id, file_name),
         file_name=file_name,

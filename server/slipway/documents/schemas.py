@@ -17,6 +17,7 @@ class PdfLink(ApiModel):
 
 
 class InvoiceLink(PdfLink):
+    id: UUID
     invoice_number: str
 
 
