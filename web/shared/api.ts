@@ -40,6 +40,12 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** The request fields that the server rejected, such as "customer.phone". */
+export function getRejectedPaths(error: unknown): string[] {
+  if (!(error instanceof ApiError)) return [];
+  return ((error.body.fields ?? []) as Schemas["FieldError"][]).map((field) => field.path);
+}
+
 /** The customer's words for `error`. `messagesByCode` adds the codes of one request. */
 export function describeError(error: unknown, messagesByCode: Record<string, string> = {}): string {
   if (error instanceof ApiError) {

@@ -9,6 +9,7 @@ type ChipGroupProps<Value> = {
   value: Value | undefined;
   onChange: (value: Value) => void;
   className?: string;
+  error?: string;
 };
 
 /** A single choice among chips, built on radio inputs for keyboard and screen reader support. */
@@ -18,10 +19,24 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
   className,
+  error,
 }: ChipGroupProps<Value>) {
   const name = useId();
+  const errorId = useId();
   return (
-    <div className={joinClassNames("chip-group", className)} role="radiogroup" aria-label={label}>
+    <div
+      className={joinClassNames("chip-group", className)}
+      role="radiogroup"
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      aria-describedby={error && errorId}
+      tabIndex={error ? -1 : undefined}
+    >
+      {error && (
+        <p id={errorId} className="field-error">
+          {error}
+        </p>
+      )}
       {options.map((option) => (
         <label
           key={option.value}

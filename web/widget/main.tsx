@@ -1,15 +1,12 @@
 import "../shared/styles/index.css";
+import "./styles/layout.css";
+import "./styles/choices.css";
+import "./styles/summary.css";
 
 import { render } from "preact";
 
-import { Page, PageContent } from "../shared/page";
-import { Skeleton } from "../shared/skeleton";
+import { connectToHost, isEmbedded } from "./embedding";
+import { Widget } from "./widget";
 
-render(
-  <Page title="Book online">
-    <PageContent>
-      <Skeleton heights={[44, 84, 84, 84]} />
-    </PageContent>
-  </Page>,
-  document.body,
-);
+if (isEmbedded) connectToHost();
+render(<Widget />, document.body);

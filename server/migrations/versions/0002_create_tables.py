@@ -500,6 +500,38 @@ def upgrade() -> None:
         op.f("ix_invoice_business_id_number"), "invoice", ["business_id", "number"], unique=True
     )
     op.create_table(
+        "online_booking",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("deposit_amount", sa.Numeric(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("client_address", sa.String(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["booking.id"],
+            name=op.f("fk_online_booking_booking_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_online_booking")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_online_booking_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_online_booking_business_id_client_address_ends_at"),
+        "online_booking",
+        ["business_id", "client_address", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_online_booking_business_id_phone_ends_at"),
+        "online_booking",
+        ["business_id", "phone", "ends_at"],
+        unique=False,
+    )
+    op.create_table(
         "outbox_message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -704,6 +736,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_outbox_message_booking_id"), table_name="outbox_message")
     op.drop_table("outbox_message")
+    op.drop_index(op.f("ix_online_booking_business_id_phone_ends_at"), table_name="online_booking")
+    op.drop_index(
+        op.f("ix_online_booking_business_id_client_address_ends_at"), table_name="online_booking"
+    )
+    op.drop_table("online_booking")
     op.drop_index(op.f("ix_invoice_business_id_number"), table_name="invoice")
     op.drop_index(op.f("ix_invoice_booking_id"), table_name="invoice")
     op.drop_table("invoice")

@@ -113,6 +113,11 @@
   gap: 8px;
 }
 
+.chip-group > .field-error {
+  grid-column: 1 / -1;
+  width: 100%;
+}
+
 .chip {
   display: inline-flex;
   align-items: center;

@@ -83,6 +83,10 @@
   flex: 1 1 8rem;
 }
 
+.submit-error {
+  width: 100%;
+}
+
 .message-state {
   align-items: center;
   padding: 32px 8px 16px;

@@ -30,6 +30,7 @@
   --muted: #5b6673;
   --border: #e1e4e8;
   --control-border: #8a94a0;
+  --frame-border: #8a94a040;
   --info: #1b66b8;
   --info-tint: #e8f1fb;
   --success: #1a7f37;

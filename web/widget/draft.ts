@@ -1,0 +1,78 @@
+import type { Schemas } from "../shared/api";
+
+export type Contact = { name: string; phone: string; email: string };
+
+export type DeliveryDraft = {
+  isEnabled: boolean;
+  kind: "dropoff" | "pickup";
+  address: string;
+  postcode: string;
+  /** Empty when the postcode selects the zone. */
+  zoneId: string;
+};
+
+/** Everything that the customer has chosen or typed, except card details. */
+export type Draft = {
+  step: "fleet" | "time" | "details";
+  fleetItemIds: string[];
+  durationMinutes: number;
+  date?: string;
+  startsAt?: string;
+  riderCount: number;
+  delivery: DeliveryDraft;
+  contact: Contact;
+  /** The last booking request. Sending the same body again reuses its idempotency key. */
+  submission?: { body: string; idempotencyKey: string };
+  bookingToken?: string;
+};
+
+export type UpdateDraft = (changes: Partial<Draft>) => void;
+
+export const EMPTY_DRAFT: Draft = {
+  step: "fleet",
+  fleetItemIds: [],
+  durationMinutes: 60,
+  riderCount: 1,
+  delivery: { isEnabled: false, kind: "dropoff", address: "", postcode: "", zoneId: "" },
+  contact: { name: "", phone: "", email: "" },
+};
+
+export function sumCapacity(fleetItems: { capacity: number }[]): number {
+  return fleetItems.reduce((total, item) => total + item.capacity, 0);
+}
+
+/** At least one rider for each fleet item, and at most their total capacity. */
+export function getRiderCount(draft: Draft, fleetItems: { capacity: number }[]): number {
+  return Math.min(Math.max(draft.riderCount, fleetItems.length), sumCapacity(fleetItems));
+}
+
+/** The zone selector of `delivery`, or undefined while it is off or incomplete. */
+export function getDeliveryArea(
+  delivery: DeliveryDraft,
+): Schemas["WidgetDeliveryArea"] | undefined {
+  if (!delivery.isEnabled) return undefined;
+  if (delivery.zoneId) return { zoneId: delivery.zoneId };
+  return delivery.postcode.trim() ? { postcode: delivery.postcode } : undefined;
+}
+
+export function buildQuoteRequest(draft: Draft): Schemas["WidgetQuoteRequest"] {
+  const { fleetItemIds, durationMinutes } = draft;
+  return {
+    lines: fleetItemIds.map((fleetItemId) => ({ fleetItemId, durationMinutes })),
+    delivery: getDeliveryArea(draft.delivery),
+  };
+}
+
+export function buildBookingRequest(
+  draft: Draft,
+  values: { startsAt: string; riderCount: number; expectedTotal: string },
+): Schemas["OnlineBookingCreate"] {
+  const { lines, delivery: area } = buildQuoteRequest(draft);
+  const { kind, address } = draft.delivery;
+  return {
+    ...values,
+    customer: draft.contact,
+    lines,
+    delivery: area && { ...area, kind, address },
+  };
+}

@@ -1,0 +1,153 @@
+import { useState } from "preact/hooks";
+
+import {
+  createIdempotencyKey,
+  describeError,
+  getRejectedPaths,
+  hasErrorCode,
+} from "../../shared/api";
+import { Button } from "../../shared/button";
+import { PageForm } from "../../shared/page";
+import { Skeleton } from "../../shared/skeleton";
+import { SubmitError } from "../../shared/submit-error";
+import { useQuery } from "../../shared/use-query";
+import { type Booking, createBooking, getQuote } from "../api";
+import {
+  type ContactErrors,
+  describeRejectedContactFields,
+  findMissingContactFields,
+} from "../contact";
+import { buildBookingRequest, buildQuoteRequest, getRiderCount } from "../draft";
+import { FLEET_ERROR_CODES } from "../labels";
+import { ActionTotal } from "../parts/action-total";
+import { CancellationTerms } from "../parts/cancellation-terms";
+import { ContactFields } from "../parts/contact-fields";
+import { InlineLoadError } from "../parts/load-error";
+import { NearestTimes } from "../parts/nearest-times";
+import { DueRows, PriceSummary } from "../parts/price-summary";
+import type { StepProps } from "./step-props";
+
+const SLOT_ERROR_CODES = [
+  "booking_conflict",
+  "notice_too_short",
+  "outside_business_hours",
+  "too_far_ahead",
+];
+
+const ERROR_MESSAGES = {
+  price_changed: "The price has just changed. Check the new total and try again.",
+  outside_delivery_area: "Outside delivery area. Go back and change the delivery.",
+  too_many_unpaid_bookings:
+    "You already have several unpaid bookings with us. Please contact us to book another.",
+};
+
+export function DetailsStep({
+  config,
+  selectedItems,
+  draft,
+  updateDraft,
+  goToStep,
+  onFleetChange,
+  onBook,
+}: StepProps & { onBook: (booking: Booking) => void }) {
+  const [contactErrors, setContactErrors] = useState<ContactErrors>({});
+  const [submitError, setSubmitError] = useState<string>();
+  const [unavailableStartsAt, setUnavailableStartsAt] = useState<string>();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
+  const quoteRequest = buildQuoteRequest(draft);
+  const quote = useQuery(JSON.stringify(quoteRequest), () => getQuote(quoteRequest));
+  const { startsAt = "", durationMinutes, contact } = draft;
+  const endsAt = new Date(Date.parse(startsAt) + durationMinutes * 60_000).toISOString();
+  const riderCount = getRiderCount(draft, selectedItems);
+
+  function handleError(error: unknown) {
+    const rejectedFields = describeRejectedContactFields(getRejectedPaths(error));
+    if (Object.keys(rejectedFields).length > 0) return setContactErrors(rejectedFields);
+    if (hasErrorCode(error, ...SLOT_ERROR_CODES)) return setUnavailableStartsAt(startsAt);
+    if (hasErrorCode(error, ...FLEET_ERROR_CODES)) return onFleetChange();
+    if (hasErrorCode(error, "price_changed")) quote.refetch();
+    setSubmitError(describeError(error, ERROR_MESSAGES));
+  }
+
+  async function handleSubmit() {
+    const missingFields = findMissingContactFields(contact);
+    setContactErrors(missingFields);
+    setSubmitError(undefined);
+    if (!quote.data || Object.keys(missingFields).length > 0) return;
+
+    const request = buildBookingRequest(draft, {
+      startsAt,
+      riderCount,
+      expectedTotal: quote.data.total,
+    });
+    const body = JSON.stringify(request);
+    const submission =
+      draft.submission?.body === body
+        ? draft.submission
+        : { body, idempotencyKey: createIdempotencyKey() };
+    updateDraft({ submission });
+    setIsSubmitting(true);
+    await createBooking(request, submission.idempotencyKey).then(onBook, handleError);
+    setIsSubmitting(false);
+  }
+
+  return (
+    <PageForm
+      onSubmit={handleSubmit}
+      actions={
+        <>
+          <SubmitError message={submitError} />
+          <ActionTotal quote={quote.data} currency={config.currency} />
+          <Button
+            type="submit"
+            isLoading={isSubmitting}
+            isDisabled={!quote.data || startsAt === unavailableStartsAt}
+          >
+            {Number(quote.data?.depositAmount) === 0 ? "Book now" : "Continue"}
+          </Button>
+        </>
+      }
+    >
+      <div className="columns">
+        <div className="stack">
+          {unavailableStartsAt && (
+            <NearestTimes
+              search={{ fleetItemId: draft.fleetItemIds, date: draft.date, durationMinutes }}
+              timeZone={config.timeZone}
+              unavailableStartsAt={unavailableStartsAt}
+              value={startsAt}
+              onChange={(value) => updateDraft({ startsAt: value })}
+              onShowAll={() => goToStep("time")}
+            />
+          )}
+          <ContactFields
+            key="contact"
+            value={contact}
+            errors={contactErrors}
+            onChange={(name, text) => {
+              setContactErrors({ ...contactErrors, [name]: undefined });
+              updateDraft({ contact: { ...contact, [name]: text } });
+            }}
+          />
+        </div>
+        <div className="stack">
+          {quote.isLoading && <Skeleton heights={[240]} />}
+          {quote.error !== undefined && (
+            <InlineLoadError error={quote.error} onRetry={quote.refetch} />
+          )}
+          {quote.data && (
+            <PriceSummary
+              config={config}
+              quote={quote.data}
+              rental={{ startsAt, endsAt, riderCount }}
+            >
+              <DueRows quote={quote.data} currency={config.currency} />
+            </PriceSummary>
+          )}
+          <CancellationTerms terms={config.cancellationTerms} />
+        </div>
+      </div>
+    </PageForm>
+  );
+}
