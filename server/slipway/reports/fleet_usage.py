@@ -1,0 +1,123 @@
+"""Revenue and utilization per fleet item."""
+
+from datetime import date, datetime
+
+from sqlalchemy import DateTime, bindparam, case, cast, func, select
+from sqlalchemy.dialects.postgresql import TSTZMULTIRANGE, Range
+from sqlmodel import col
+
+from slipway.bookings.models import Booking, BookingLine
+from slipway.business.models import Business
+from slipway.core.context import BusinessContext, match_tenant
+from slipway.core.dates import convert_to_utc, count_minutes, get_date_bounds
+from slipway.core.money import round_money
+from slipway.core.queries import build_time_range
+from slipway.fleet.models import FleetItem
+from slipway.reports.periods import list_dates, match_period
+from slipway.reports.schemas import FleetItemUsage, FleetUsage
+
+TIMESTAMP = DateTime(timezone=True)
+PERIOD = build_time_range(
+    bindparam("starts_at", type_=TIMESTAMP), bindparam("ends_at", type_=TIMESTAMP)
+)
+STARTS_IN_PERIOD = match_period(col(BookingLine.starts_at))
+RENTED_RANGE = case(
+    (
+        col(BookingLine.state) == "returned",
+        build_time_range(BookingLine.checked_out_at, BookingLine.returned_at),
+    ),
+    else_=build_time_range(BookingLine.starts_at, BookingLine.ends_at),
+)
+OPEN_RANGES = cast(bindparam("open_ranges", type_=TSTZMULTIRANGE), TSTZMULTIRANGE)
+USAGE = (
+    select(
+        col(BookingLine.fleet_item_id),
+        func.count().filter(STARTS_IN_PERIOD).label("rental_count"),
+        func.sum(BookingLine.price).filter(STARTS_IN_PERIOD).label("revenue_amount"),
+        func.range_agg(RENTED_RANGE).op("*")(OPEN_RANGES).label("rented_ranges"),
+    )
+    .join(Booking, col(Booking.id) == BookingLine.booking_id)
+    .where(
+        match_tenant(Booking),
+        build_time_range(Booking.starts_at, Booking.ends_at).bool_op("&&")(PERIOD),
+        col(Booking.status) != "pending",
+        col(BookingLine.state) != "cancelled",
+        col(BookingLine.deleted_at).is_(None),
+    )
+    .group_by(col(BookingLine.fleet_item_id))
+    .subquery()
+)
+RANGE = func.unnest(USAGE.c.rented_ranges).column_valued("rented_range")
+RENTED_SECONDS = select(func.extract("epoch", func.sum(func.upper(RANGE) - func.lower(RANGE))))
+IS_IN_FLEET = match_tenant(FleetItem) & (col(FleetItem.status) != "retired")
+# A retired or deleted fleet item is listed only for a period in which it was rented.
+SELECT_USAGE = (
+    select(
+        col(FleetItem.id),
+        col(FleetItem.name),
+        col(FleetItem.type),
+        USAGE.c.rental_count,
+        USAGE.c.revenue_amount,
+        RENTED_SECONDS.scalar_subquery().label("rented_seconds"),
+    )
+    .outerjoin(USAGE, USAGE.c.fleet_item_id == FleetItem.id)
+    .where(
+        col(FleetItem.business_id) == bindparam("tenant_id"),
+        IS_IN_FLEET | USAGE.c.fleet_item_id.is_not(None),
+    )
+    .order_by(USAGE.c.revenue_amount.desc().nulls_last(), col(FleetItem.name))
+)
+
+
+async def summarize_fleet_usage(
+    context: BusinessContext, start_date: date, end_date: date
+) -> FleetUsage:
+    business = context.business
+    starts_at, ends_at = get_date_bounds(start_date, end_date, business.time_zone)
+    open_intervals = list_open_intervals(business, start_date, end_date)
+    open_minutes = sum(count_minutes(*interval) for interval in open_intervals)
+    rows = await context.execute(
+        SELECT_USAGE,
+        starts_at=starts_at,
+        ends_at=ends_at,
+        open_ranges=[Range(*interval) for interval in open_intervals],
+    )
+    fleet_items = []
+    for row in rows:
+        rented_minutes = int(row.rented_seconds or 0) // 60
+        fleet_items.append(
+            FleetItemUsage(
+                fleet_item_id=row.id,
+                name=row.name,
+                type=row.type,
+                rental_count=row.rental_count or 0,
+                revenue_amount=round_money(row.revenue_amount or 0, business.currency),
+                rented_minutes=rented_minutes,
+                utilization_pct=calculate_percentage(rented_minutes, open_minutes),
+            )
+        )
+    return FleetUsage(
+        open_minutes=open_minutes,
+        utilization_pct=calculate_percentage(
+            sum(item.rented_minutes for item in fleet_items), open_minutes * len(fleet_items)
+        ),
+        fleet_items=fleet_items,
+    )
+
+
+def list_open_intervals(
+    business: Business, start_date: date, end_date: date
+) -> list[tuple[datetime, datetime]]:
+    intervals = []
+    for day in list_dates(start_date, end_date):
+        hours = business.weekly_hours[day.weekday()]
+        opens_at = convert_to_utc(day, hours.opens_at, business.time_zone)
+        closes_at = convert_to_utc(day, hours.closes_at, business.time_zone)
+        # Hours that lie in a daylight-saving gap can come out reversed.
+        if hours.is_open and day not in business.closed_dates and opens_at < closes_at:
+            intervals.append((opens_at, closes_at))
+    return intervals
+
+
+def calculate_percentage(part: int, whole: int) -> float:
+    return round(100 * part / whole, 1) if whole else 0
