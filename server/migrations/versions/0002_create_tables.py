@@ -359,6 +359,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_adjustment_booking_id"), "adjustment", ["booking_id"], unique=False)
     op.create_table(
+        "assistant_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("bookings", postgresql.JSONB(), nullable=False),
+        sa.Column("proposal", postgresql.JSONB(), nullable=True),
+        sa.Column("proposal_status", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_member.id"],
+            name=op.f("fk_assistant_message_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_message")),
+    )
+    op.create_index(
+        op.f("ix_assistant_message_staff_id_sequence"),
+        "assistant_message",
+        ["staff_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
         "booking_history_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -755,6 +783,8 @@ def downgrade() -> None:
     op.drop_table("booking_line")
     op.drop_index(op.f("ix_booking_history_entry_booking_id"), table_name="booking_history_entry")
     op.drop_table("booking_history_entry")
+    op.drop_index(op.f("ix_assistant_message_staff_id_sequence"), table_name="assistant_message")
+    op.drop_table("assistant_message")
     op.drop_index(op.f("ix_adjustment_booking_id"), table_name="adjustment")
     op.drop_table("adjustment")
     op.drop_index(

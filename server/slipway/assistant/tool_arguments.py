@@ -2,16 +2,15 @@
 
 from datetime import date, time
 from decimal import Decimal
-from typing import Annotated, ClassVar, Literal, Self
+from typing import Annotated, ClassVar, Self
 
 from pydantic import BaseModel, ConfigDict, Field, WithJsonSchema, model_validator
 from pydantic.json_schema import SkipJsonSchema
 
+from slipway.fleet.models import FleetItemStatus, FleetItemType
+
 MAX_NEW_FLEET_ITEM_COUNT = 50
 MAX_PERIOD_DAY_COUNT = 366
-
-FleetItemType = Literal["jet_ski", "boat", "kayak", "paddleboard", "other"]
-FleetItemStatus = Literal["active", "maintenance", "retired"]
 
 # Pydantic describes Decimal with a look-ahead pattern, which constrained decoders reject.
 Number = Annotated[Decimal, Field(gt=-(10**9), lt=10**9), WithJsonSchema({"type": "number"})]

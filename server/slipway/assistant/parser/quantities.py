@@ -8,6 +8,7 @@ from typing import TypeVar
 from slipway.assistant.parser.outcomes import CommandDeclinedError, UnrecognizedTextError
 from slipway.assistant.parser.utterance import Utterance
 from slipway.assistant.parser.vocabulary import MINUTES_BY_PHRASE, QUANTITY_BY_PHRASE
+from slipway.core.money import parse_typed_number
 
 ValueT = TypeVar("ValueT")
 
@@ -56,14 +57,13 @@ def take_phrase(utterance: Utterance, table: Mapping[str, ValueT]) -> ValueT | N
 
 
 def parse_number(text: str) -> Decimal:
-    if re.fullmatch(r"\d+(?:[.,]\d{1,2})?", text):
-        return Decimal(text.replace(",", "."))
-    if re.fullmatch(r"[1-9]\d{0,2}(?:,\d{3})+(?:\.\d{1,2})?", text):
-        return Decimal(text.replace(",", ""))
     if text[0].isdigit():
-        raise CommandDeclinedError(
-            f"“{text}” could be read in more than one way. Write it like 1200 or 12.50."
-        )
+        try:
+            return Decimal(str(parse_typed_number(text)))
+        except ValueError as error:
+            raise CommandDeclinedError(
+                f"“{text}” could be read in more than one way. Write it like 1200 or 12.50."
+            ) from error
     value = 0
     for word in re.split(r"[ -]", text.casefold()):
         value = max(value, 1) * 100 if word == "hundred" else value + VALUE_BY_WORD.get(word, 0)
@@ -72,7 +72,7 @@ def parse_number(text: str) -> Decimal:
 
 def parse_quantity(text: str) -> int:
     quantity = look_up_phrase(QUANTITY_BY_PHRASE, text) or parse_number(text)
-    if quantity != int(quantity):
+    if not str(quantity).isdigit():
         raise UnrecognizedTextError([text])
     return int(quantity)
 

@@ -8,7 +8,8 @@ from dataclasses import dataclass
 from slipway.adapters.assistant import FleetItemSummary
 from slipway.assistant.parser.utterance import Utterance, normalize_text
 from slipway.assistant.parser.vocabulary import PLURAL_SUFFIX, TYPE_SYNONYMS, TypeSynonym
-from slipway.assistant.tool_arguments import FleetItemType, FleetSelection
+from slipway.assistant.tool_arguments import FleetSelection
+from slipway.fleet.models import FleetItemType
 
 WHOLE_FLEET = r"everything|(?:all|every) (?:craft|prices|rates)|(?:whole|entire) fleet"
 GENERIC_NAMES = frozenset({"jet ski", "boat", "kayak", "paddleboard", "sup"})

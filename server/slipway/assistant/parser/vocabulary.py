@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from slipway.assistant.tool_arguments import FleetItemStatus, FleetItemType
+from slipway.fleet.models import FleetItemStatus, FleetItemType
 
 
 class TypeSynonym(NamedTuple):
