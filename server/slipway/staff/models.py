@@ -24,3 +24,5 @@ class StaffMember(DeletableRecord, table=True):
     email: str | None = Field(default=None, index=True)
     phone: str | None = Field(default=None, index=True)
     push_opt_in: bool = True
+    # The latest invitation message. Earlier ones that are still queued are not sent.
+    invitation_message_id: UUID | None = reference_field("outbox_message", default=None)
