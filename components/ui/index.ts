@@ -18,7 +18,7 @@ export { Illustration, Waves } from "./illustration";
 export { Column, Divider, Row } from "./layout";
 export { ListRow, SectionTitle, ValueRow } from "./list-row";
 export { QrCode } from "./qr-code";
-export { QueryState } from "./query-state";
+export { QueryState, type QueryStatus } from "./query-state";
 export { ActionBar, Screen, ScreenList, useBottomInset } from "./screen";
 export { ScreenLayout } from "./screen-layout";
 export { SearchField } from "./search-field";

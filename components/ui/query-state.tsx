@@ -1,4 +1,4 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import type { FetchStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -7,11 +7,15 @@ import { spacing } from "@/constants/theme";
 import { ErrorState, OfflineState } from "./empty-state";
 import { ListSkeleton } from "./skeleton";
 
+export interface QueryStatus<Data> {
+  data: Data | undefined;
+  error: unknown;
+  fetchStatus: FetchStatus;
+  refetch: () => unknown;
+}
+
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data, unknown>, "error" | "fetchStatus"> & {
-    data: Data | undefined;
-    refetch: () => unknown;
-  };
+  query: QueryStatus<Data>;
   children: (data: Data) => ReactNode;
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;

@@ -2,6 +2,7 @@ import { use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
+import { useFormatters } from "@/hooks/use-formatters";
 
 import { BaseInput, type BaseInputProps } from "./base-input";
 import { Field, FormReadOnlyContext, useFieldStyles, type FieldProps } from "./field";
@@ -62,8 +63,10 @@ export function TextField({
 
 /** The value stays the typed string; parse it on submit. */
 export function AmountField(fieldProps: TextFieldProps) {
+  const { currencySymbol } = useFormatters();
   return (
     <TextField
+      prefix={currencySymbol}
       inputMode="decimal"
       autoComplete="off"
       selectTextOnFocus

@@ -279,39 +279,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "name", name=op.f("pk_business_counter")),
     )
     op.create_table(
-        "staff_member",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("account_id", sa.Uuid(), nullable=True),
-        sa.Column("role", sa.Text(), nullable=False),
-        sa.Column("name", sa.String(), nullable=False),
-        sa.Column("email", sa.String(), nullable=True),
-        sa.Column("phone", sa.String(), nullable=True),
-        sa.Column("push_opt_in", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["account.id"],
-            name=op.f("fk_staff_member_account_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_member")),
-    )
-    op.create_index(
-        op.f("ix_staff_member_account_id"),
-        "staff_member",
-        ["account_id"],
-        unique=True,
-        postgresql_where=sa.text("deleted_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_staff_member_business_id"), "staff_member", ["business_id"], unique=False
-    )
-    op.create_index(op.f("ix_staff_member_email"), "staff_member", ["email"], unique=False)
-    op.create_index(op.f("ix_staff_member_phone"), "staff_member", ["phone"], unique=False)
-    op.create_table(
         "unavailability_period",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -358,34 +325,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_adjustment")),
     )
     op.create_index(op.f("ix_adjustment_booking_id"), "adjustment", ["booking_id"], unique=False)
-    op.create_table(
-        "assistant_message",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("staff_id", sa.Uuid(), nullable=False),
-        sa.Column("role", sa.Text(), nullable=False),
-        sa.Column("text", sa.String(), nullable=False),
-        sa.Column("bookings", postgresql.JSONB(), nullable=False),
-        sa.Column("proposal", postgresql.JSONB(), nullable=True),
-        sa.Column("proposal_status", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["staff_id"],
-            ["staff_member.id"],
-            name=op.f("fk_assistant_message_staff_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_message")),
-    )
-    op.create_index(
-        op.f("ix_assistant_message_staff_id_sequence"),
-        "assistant_message",
-        ["staff_id", "sequence"],
-        unique=False,
-    )
     op.create_table(
         "booking_history_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -738,9 +677,89 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "staff_member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("push_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("invitation_message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_staff_member_account_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["invitation_message_id"],
+            ["outbox_message.id"],
+            name=op.f("fk_staff_member_invitation_message_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_member")),
+    )
+    op.create_index(
+        op.f("ix_staff_member_account_id"),
+        "staff_member",
+        ["account_id"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_staff_member_business_id"), "staff_member", ["business_id"], unique=False
+    )
+    op.create_index(op.f("ix_staff_member_email"), "staff_member", ["email"], unique=False)
+    op.create_index(op.f("ix_staff_member_phone"), "staff_member", ["phone"], unique=False)
+    op.create_table(
+        "assistant_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("bookings", postgresql.JSONB(), nullable=False),
+        sa.Column("proposal", postgresql.JSONB(), nullable=True),
+        sa.Column("proposal_status", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_member.id"],
+            name=op.f("fk_assistant_message_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_message")),
+    )
+    op.create_index(
+        op.f("ix_assistant_message_staff_id_sequence"),
+        "assistant_message",
+        ["staff_id", "sequence"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_assistant_message_staff_id_sequence"), table_name="assistant_message")
+    op.drop_table("assistant_message")
+    op.drop_index(op.f("ix_staff_member_phone"), table_name="staff_member")
+    op.drop_index(op.f("ix_staff_member_email"), table_name="staff_member")
+    op.drop_index(op.f("ix_staff_member_business_id"), table_name="staff_member")
+    op.drop_index(
+        op.f("ix_staff_member_account_id"),
+        table_name="staff_member",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.drop_table("staff_member")
     op.drop_index(
         "ix_refund_pending", table_name="refund", postgresql_where=sa.text("status = 'pending'")
     )
@@ -783,23 +802,12 @@ def downgrade() -> None:
     op.drop_table("booking_line")
     op.drop_index(op.f("ix_booking_history_entry_booking_id"), table_name="booking_history_entry")
     op.drop_table("booking_history_entry")
-    op.drop_index(op.f("ix_assistant_message_staff_id_sequence"), table_name="assistant_message")
-    op.drop_table("assistant_message")
     op.drop_index(op.f("ix_adjustment_booking_id"), table_name="adjustment")
     op.drop_table("adjustment")
     op.drop_index(
         op.f("ix_unavailability_period_business_id_ends_at"), table_name="unavailability_period"
     )
     op.drop_table("unavailability_period")
-    op.drop_index(op.f("ix_staff_member_phone"), table_name="staff_member")
-    op.drop_index(op.f("ix_staff_member_email"), table_name="staff_member")
-    op.drop_index(op.f("ix_staff_member_business_id"), table_name="staff_member")
-    op.drop_index(
-        op.f("ix_staff_member_account_id"),
-        table_name="staff_member",
-        postgresql_where=sa.text("deleted_at IS NULL"),
-    )
-    op.drop_table("staff_member")
     op.drop_table("business_counter")
     op.drop_index(
         "ix_booking_unpaid", table_name="booking", postgresql_where=sa.text("balance > 0")
