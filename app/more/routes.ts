@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { MoreScreen } from "./more-screen";
+
+export const routes: FeatureRoutes = { tabs: { More: MoreScreen } };

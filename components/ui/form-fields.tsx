@@ -1,15 +1,16 @@
 import type { ComponentType } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 
+import { SelectField, type SelectFieldProps } from "./select";
 import { AmountField, EmailField, PhoneField, TextField, type TextFieldProps } from "./text-field";
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
-  "value" | "onChangeText" | "onBlur" | "ref"
-> {
+interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
+
+type FormFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
+  Omit<TextFieldProps, "value" | "onChangeText" | "onBlur" | "ref">;
 
 /** Binds a text field to react-hook-form, including its error and focus on failed validation. */
 function createFormField(Input: ComponentType<TextFieldProps>) {
@@ -40,3 +41,25 @@ export const FormTextField = createFormField(TextField);
 export const FormAmountField = createFormField(AmountField);
 export const FormPhoneField = createFormField(PhoneField);
 export const FormEmailField = createFormField(EmailField);
+
+type FormSelectFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
+  Omit<SelectFieldProps<string>, "value" | "onChange">;
+
+export function FormSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormSelectFieldProps<Values, Output>) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <SelectField
+      value={value}
+      onChange={onChange}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

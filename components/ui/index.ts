@@ -9,7 +9,13 @@ export { CraftIcon } from "./craft-icon";
 export { DateTimeField } from "./date-time-field";
 export { EmptyState, ErrorState, OfflineState } from "./empty-state";
 export { Field, PickerField } from "./field";
-export { FormAmountField, FormEmailField, FormPhoneField, FormTextField } from "./form-fields";
+export {
+  FormAmountField,
+  FormEmailField,
+  FormPhoneField,
+  FormSelectField,
+  FormTextField,
+} from "./form-fields";
 export { FormScreen } from "./form-screen";
 export { HeaderNotice, StackHeader, TabHeader } from "./header";
 export { Icon, type IconName } from "./icon";

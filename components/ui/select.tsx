@@ -133,7 +133,7 @@ export function SelectSheet<Value extends string | number>({
   );
 }
 
-interface SelectFieldProps<Value>
+export interface SelectFieldProps<Value>
   extends Omit<PickerFieldProps, "text" | "onPress">, Omit<OptionListProps<Value>, "onSelect"> {
   onChange: (value: Value) => void;
 }

@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+
+import {
+  Badge,
+  Column,
+  CraftTile,
+  HeaderCard,
+  ListGroup,
+  ListRow,
+  Row,
+  showToast,
+  SwitchRow,
+  Text,
+} from "@/components/ui";
+import {
+  useUpdateFleetItemMutation,
+  type FleetItem,
+  type FleetItemStatus,
+} from "@/hooks/use-fleet-items";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
+import { getErrorMessage } from "@/lib/api/error-messages";
+import { formatCount } from "@/lib/text";
+
+import { getFleetItemState } from "./fleet-item-state";
+import { StatusControl } from "./status-control";
+import { useOnlineToggle } from "./use-online-toggle";
+
+const STATUS_MESSAGES: Record<FleetItemStatus, string> = {
+  active: "can be booked again",
+  maintenance: "is in maintenance",
+  retired: "is retired",
+};
+
+export function FleetItemOverview({ fleetItem }: { fleetItem: FleetItem }) {
+  const navigation = useNavigation();
+  const state = getFleetItemState(fleetItem, useNow(), useFormatters());
+  const onlineToggle = useOnlineToggle(fleetItem);
+  const updateMutation = useUpdateFleetItemMutation();
+  const { id, name, type, status, capacity, standardVestCount, outBookingId } = fleetItem;
+  const pendingStatus = updateMutation.isPending
+    ? updateMutation.variables.changes.status
+    : undefined;
+
+  function changeStatus(newStatus: FleetItemStatus) {
+    if (newStatus === status) return;
+    updateMutation.mutateAsync({ id, changes: { status: newStatus } }).then(
+      () => showToast({ message: `${name} ${STATUS_MESSAGES[newStatus]}` }),
+      (error: unknown) => showToast({ tone: "error", message: getErrorMessage(error) }),
+    );
+  }
+
+  return (
+    <>
+      <HeaderCard>
+        <Row gap="md">
+          <CraftTile type={type} size={56} />
+          <Column flex>
+            <Text role="heading" variant="title">
+              {name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatCount(capacity, "rider")} · {formatCount(standardVestCount, "vest")}
+            </Text>
+          </Column>
+          <Badge label={state.label} tone={state.tone} />
+        </Row>
+        <StatusControl
+          value={pendingStatus ?? status}
+          onChange={changeStatus}
+          disabled={updateMutation.isPending}
+        />
+      </HeaderCard>
+      <ListGroup>
+        {state.kind !== "free" && (outBookingId !== null || status === "active") && (
+          <ListRow
+            icon={state.icon}
+            title={state.detail}
+            onPress={
+              outBookingId
+                ? () => navigation.navigate("BookingDetail", { bookingId: outBookingId })
+                : undefined
+            }
+          />
+        )}
+        <SwitchRow
+          icon="web"
+          label="Show online"
+          subtitle={
+            status === "active"
+              ? "Customers can book it on your website"
+              : "Stays off your website until it’s active"
+          }
+          {...onlineToggle}
+        />
+      </ListGroup>
+    </>
+  );
+}
