@@ -1,15 +1,16 @@
-import { getApiUrl, getAuthHeaders } from "./api/client";
-import { ApiError } from "./api/errors";
-import { fetchWithTimeout } from "./api/fetch-with-timeout";
+import { api, getApiUrl, getAuthHeaders, unwrapResponse } from "./api/client";
 
 /** Uploads an image and returns its media key. */
 export async function uploadMedia(file: Blob): Promise<string> {
-  const body = new FormData();
-  body.append("file", file);
-  const response = await fetchWithTimeout(
-    new Request(getApiUrl("/media"), { method: "POST", headers: getAuthHeaders(), body }),
+  const formData = new FormData();
+  formData.append("file", file);
+  const { key } = await unwrapResponse(
+    // The generated type of a binary field is `string`, so the serialiser supplies the body.
+    api.POST("/media", { body: { file: "" }, bodySerializer: () => formData }),
   );
-  const result = await response.json().catch(() => undefined);
-  if (!response.ok) throw new ApiError(response.status, result);
-  return result.key;
+  return key;
+}
+
+export function getMediaSource(mediaKey: string): { uri: string; headers: Record<string, string> } {
+  return { uri: getApiUrl(`/media/${encodeURIComponent(mediaKey)}`), headers: getAuthHeaders() };
 }

@@ -158,6 +158,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("address", name=op.f("pk_sign_in_code")),
     )
     op.create_table(
+        "waiver_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waiver_template")),
+    )
+    op.create_index(
+        op.f("ix_waiver_template_business_id_version"),
+        "waiver_template",
+        ["business_id", "version"],
+        unique=True,
+    )
+    op.create_table(
         "booking",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -839,6 +855,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_booking_business_id_starts_at"), table_name="booking")
     op.drop_index(op.f("ix_booking_business_id_number"), table_name="booking")
     op.drop_table("booking")
+    op.drop_index(op.f("ix_waiver_template_business_id_version"), table_name="waiver_template")
+    op.drop_table("waiver_template")
     op.drop_table("sign_in_code")
     op.drop_table("rate_limit_window")
     op.drop_table("notification_event")
