@@ -10,6 +10,7 @@ from slipway.bookings.requests import BookingInput
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import truncate_to_minute
 from slipway.core.errors import ConflictError, RateLimitedError
+from slipway.messages.booking_emails import enqueue_booking_email
 from slipway.widget.catalog import load_selected_items
 from slipway.widget.models import OnlineBooking
 from slipway.widget.pricing import build_quote
@@ -72,6 +73,8 @@ async def create_online_booking(
     # `create_booking` holds the booking number's lock, so concurrent requests count in turn.
     assert booking.contact_phone, "an online booking stores its contact details"
     await enforce_unpaid_limits(context, booking.contact_phone, client_address)
+    if not awaits_deposit:
+        await enqueue_booking_email(context, booking.id, "confirmation")
     return context.add_record(
         OnlineBooking,
         booking_id=booking.id,

@@ -42,9 +42,9 @@ def validate_duration(fleet_item: FleetItem, duration_minutes: int) -> None:
 
 
 def list_offered_durations(business: Business, fleet_items: Sequence[FleetItem]) -> list[int]:
-    """The durations of any of `fleet_items` for which all of them have a price, ascending."""
+    """One hour and the presets of `fleet_items`, where all of them have a price, ascending."""
     max_minutes = get_max_duration_minutes(business)
-    durations: set[int] = set()
+    durations = {HOURLY_DURATIONS[0]}
     for fleet_item in fleet_items:
         presets = [preset.duration_minutes for preset in fleet_item.presets]
         durations.update([value for value in presets if value <= max_minutes] or HOURLY_DURATIONS)

@@ -57,17 +57,18 @@ async def test_fleet_item_without_presets_is_offered_by_the_hour(widget, jet_ski
 
 async def test_preset_longer_than_a_business_day_is_not_offered(widget, owner):
     item = await owner.create_fleet_item(presets=build_presets({30: "35", 600: "300", 660: "320"}))
-    assert await list_durations(widget, item) == {30: "35.00", 600: "300.00"}
+    assert await list_durations(widget, item) == {30: "35.00", 60: "50.00", 600: "300.00"}
 
 
 async def test_durations_of_several_fleet_items_sum_their_prices(widget, owner):
     first = await owner.create_fleet_item(presets=build_presets({30: "35"}))
     second = await owner.create_fleet_item(presets=build_presets({120: "80"}))
-    assert await list_durations(widget, first, second) == {30: "60.00", 120: "180.00"}
+    assert await list_durations(widget, first, second) == {30: "60.00", 60: "100.00", 120: "180.00"}
 
 
 async def test_preset_only_fleet_item_is_not_free_for_other_durations(widget, owner):
     item = await owner.create_fleet_item(hourlyPrice="0", presets=build_presets({120: "80"}))
+    assert await list_durations(widget, item) == {120: "80.00"}
     assert read_error(await widget.post_booking(item, minutes=90)) == (422, "duration_not_offered")
 
 
