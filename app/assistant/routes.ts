@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { AssistantScreen } from "./assistant-screen";
+
+export const routes: FeatureRoutes = { tabs: { Assistant: AssistantScreen } };

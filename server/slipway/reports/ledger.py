@@ -21,7 +21,7 @@ from slipway.reports.periods import list_dates, match_period
 from slipway.reports.schemas import (
     BucketUnit,
     LedgerBucket,
-    LedgerEntry,
+    CashEntry,
     LedgerSummary,
     LedgerTotals,
     MethodTotals,
@@ -133,11 +133,11 @@ async def summarize_ledger(
     )
 
 
-async def list_cash_entries(context: BusinessContext, business_date: date) -> list[LedgerEntry]:
+async def list_cash_entries(context: BusinessContext, business_date: date) -> list[CashEntry]:
     starts_at, ends_at = get_date_bounds(business_date, business_date, context.business.time_zone)
     statement = SELECT_ENTRIES.where(LEDGER.c.method == "cash")
     rows = await context.execute(statement, starts_at=starts_at, ends_at=ends_at)
-    return [LedgerEntry.from_record(row) for row in rows]
+    return [CashEntry.from_record(row) for row in rows]
 
 
 def build_buckets(

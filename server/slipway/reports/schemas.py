@@ -98,7 +98,7 @@ class OutstandingBalances(ApiModel):
     bookings: list[OutstandingBalance]
 
 
-class LedgerEntry(ApiModel):
+class CashEntry(ApiModel):
     id: UUID
     kind: Literal["payment", "refund"]
     booking_id: UUID
@@ -117,7 +117,7 @@ class EndOfDayResponse(ApiModel):
     date: date
     cash: LedgerTotals
     cash_by_staff: list[StaffTotals]
-    cash_entries: list[LedgerEntry]
+    cash_entries: list[CashEntry]
     # Payments of every method; None unless the caller is an owner.
     all_payments: LedgerSummary | None
     unpaid: OutstandingBalances

@@ -16,10 +16,10 @@ from slipway.fleet.service import MAX_FLEET_ITEM_COUNT, generate_numbered_names
 
 DEFAULTS_BY_TYPE: dict[FleetItemType, tuple[str, int]] = {
     "jet_ski": ("Jet Ski", 2),
-    "boat": ("Boat", 6),
+    "boat": ("Boat", 8),
     "kayak": ("Kayak", 1),
     "paddleboard": ("Paddleboard", 1),
-    "other": ("Craft", 1),
+    "other": ("Craft", 2),
 }
 DISCOUNT_PCT_BY_HOUR_COUNT = {2: 10, 4: 20, 8: 30}
 REVIEW_PROMPT = "Here's a draft. Check it, then tap Apply."

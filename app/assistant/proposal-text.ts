@@ -1,0 +1,49 @@
+import type { FleetItemChange, Proposal, ProposedFleetItem } from "@/lib/api/schema";
+import { formatCount } from "@/lib/text";
+import { formatDuration } from "@/lib/time";
+
+const STATUS_LABELS: Record<ProposedFleetItem["status"], string> = {
+  active: "Active",
+  maintenance: "Maintenance",
+  retired: "Retired",
+};
+
+export interface ValueChange {
+  label: string;
+  /** Null for a value that did not exist. */
+  before: string | null;
+  after: string;
+}
+
+export function formatProposalTitle(proposal: Proposal): string {
+  const { newFleetItems, fleetItemChanges, newZones, agreement } = proposal;
+  return [
+    newFleetItems.length > 0 && `Add ${newFleetItems.length} craft`,
+    fleetItemChanges.length > 0 && `Update ${fleetItemChanges.length} craft`,
+    newZones.length > 0 && `Add ${formatCount(newZones.length, "delivery zone")}`,
+    agreement && "New rental agreement",
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export function listValueChanges(
+  { before, after }: FleetItemChange,
+  formatPrice: (amount: string) => string,
+): ValueChange[] {
+  function describeValues(item: ProposedFleetItem): Map<string, string> {
+    return new Map([
+      ["Per hour", formatPrice(item.hourlyPrice)],
+      ...item.presets.map(
+        (preset) => [formatDuration(preset.durationMinutes), formatPrice(preset.price)] as const,
+      ),
+      ["Status", STATUS_LABELS[item.status]],
+      ["Website", item.showOnline ? "Shown" : "Hidden"],
+    ]);
+  }
+
+  const previousValues = describeValues(before);
+  return [...describeValues(after)]
+    .map(([label, value]) => ({ label, before: previousValues.get(label) ?? null, after: value }))
+    .filter((change) => change.before !== change.after);
+}
