@@ -10,6 +10,7 @@ import { persistCredentials, useSessionStore } from "@/lib/session-store";
 
 import { AccountCacheProvider } from "./account-cache-provider";
 import { AppProviders } from "./app-providers";
+import { ErrorBoundary } from "./error-boundary";
 import { RootNavigator } from "./navigation/root-navigator";
 
 void SplashScreen.preventAutoHideAsync();
@@ -27,7 +28,9 @@ export function App({ services }: { services: DeviceServices }) {
     <AppProviders services={services}>
       <StatusBar style="light" />
       <AccountCacheProvider key={accountId} accountId={accountId}>
-        <RootNavigator isSignedIn={accountId !== undefined} onReady={SplashScreen.hide} />
+        <ErrorBoundary>
+          <RootNavigator isSignedIn={accountId !== undefined} onReady={SplashScreen.hide} />
+        </ErrorBoundary>
       </AccountCacheProvider>
     </AppProviders>
   );

@@ -17,8 +17,16 @@ export const sessionQueryOptions = queryOptions({
   queryFn: ({ signal }) => unwrapResponse(api.GET("/auth/session", { signal })),
 });
 
+const INVITATION_POLL_INTERVAL_MS = 5000;
+
 export function useSessionQuery({ enabled = true } = {}): UseQueryResult<SessionResponse> {
-  return useQuery({ ...sessionQueryOptions, enabled });
+  return useQuery({
+    ...sessionQueryOptions,
+    enabled,
+    // An account without a business has no change feed, and may be waiting for an invitation.
+    refetchInterval: ({ state }) =>
+      state.data?.business === null ? INVITATION_POLL_INTERVAL_MS : false,
+  });
 }
 
 export function isMemberSession(session: SessionResponse | undefined): session is MemberSession {

@@ -21,6 +21,8 @@ const ports = {
 };
 const serverUrl = `http://localhost:${ports.PORT}`;
 const previewUrl = `http://localhost:${ports.PREVIEW_PORT}`;
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLanAddress();
+const lanServerUrl = `http://${lanAddress}:${ports.PORT}`;
 
 const childProcesses = [];
 let isStopping = false;
@@ -96,7 +98,7 @@ async function startDevelopment() {
 
   startProcess(PYTHON_PATH, ["-m", "dev"], {
     cwd: SERVER_DIRECTORY,
-    env: { PORT: ports.PORT, HOST: process.env.HOST ?? "0.0.0.0" },
+    env: { PORT: ports.PORT, PUBLIC_URL: process.env.PUBLIC_URL ?? lanServerUrl },
     stdio: ["ignore", "inherit", "inherit"],
   });
   await waitForUrl(`${serverUrl}/health`);
@@ -109,7 +111,6 @@ async function startDevelopment() {
   await waitForUrl(previewUrl);
   if (isStopping) return;
 
-  const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLanAddress();
   console.log(`
   Browser preview  ${previewUrl}
   Phone (Expo Go)  exp://${lanAddress}:${ports.METRO_PORT}
@@ -123,7 +124,7 @@ async function startDevelopment() {
   startProcess(EXPO_PATH, ["start", "--port", ports.METRO_PORT], {
     env: {
       EXPO_OFFLINE: "1",
-      EXPO_PUBLIC_API_URL: `http://${lanAddress}:${ports.PORT}`,
+      EXPO_PUBLIC_API_URL: lanServerUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     },
     stdio: "inherit",

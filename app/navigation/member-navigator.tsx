@@ -4,6 +4,7 @@ import {
 } from "@react-navigation/native-stack";
 import type { ComponentType, ReactNode } from "react";
 
+import { NotificationAlerts } from "@/app/notifications/notification-alerts";
 import { BackgroundSync } from "@/app/offline/background-sync";
 import { OfflineBanner } from "@/app/offline/offline-banner";
 import { ScreenLayout } from "@/components/ui";
@@ -34,9 +35,10 @@ function renderScreens(kind: "screens" | "modals"): ReactNode {
 export function MemberNavigator() {
   return (
     <Stack.Navigator
-      layout={({ children }) => (
+      layout={({ children, state }) => (
         <>
           <BackgroundSync />
+          <NotificationAlerts routeName={state.routes[state.index]?.name} />
           {children}
         </>
       )}

@@ -1,3 +1,11 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { NotificationPreferencesScreen } from "./notification-preferences-screen";
+import { NotificationsScreen } from "./notifications-screen";
+
+export const routes: FeatureRoutes = {
+  screens: {
+    Notifications: NotificationsScreen,
+    NotificationPreferences: NotificationPreferencesScreen,
+  },
+};

@@ -3,7 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 
+import type { EntryScreenProps } from "@/app/navigation/entry-types";
 import {
+  Banner,
   FormScreen,
   FormSkeleton,
   FormTextField,
@@ -41,7 +43,8 @@ function useHeaderProps() {
 }
 
 function BusinessForm({ locales }: { locales: LocaleOptions }) {
-  const account = useSessionQuery().data?.account;
+  const navigation = useNavigation<EntryScreenProps<"CreateBusiness">["navigation"]>();
+  const { account, invitations: [invitation] = [] } = useSessionQuery().data ?? {};
   const headerProps = useHeaderProps();
   const createBusiness = useCreateBusinessMutation();
   const [submitError, setSubmitError] = useState<string>();
@@ -99,6 +102,15 @@ function BusinessForm({ locales }: { locales: LocaleOptions }) {
       isSubmitting={createBusiness.isPending}
       error={submitError}
     >
+      {invitation && (
+        <Banner
+          message={`${invitation.businessName} has invited you to join.`}
+          action={{
+            label: "See invitation",
+            onPress: () => navigation.navigate("Invitations", undefined, { pop: true }),
+          }}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="name"
@@ -119,14 +131,6 @@ function BusinessForm({ locales }: { locales: LocaleOptions }) {
         autoComplete="name"
         maxLength={MAX_NAME_LENGTH}
       />
-      {renderSelect("country", "Country", listCountryChoices(locales))}
-      {renderSelect("timeZone", "Time zone", listTimeZoneChoices(locales))}
-      {renderSelect(
-        "currency",
-        "Currency",
-        listCurrencyChoices(locales),
-        "This can’t be changed after your first booking.",
-      )}
       <FormTextField
         control={form.control}
         name="taxPct"
@@ -136,6 +140,14 @@ function BusinessForm({ locales }: { locales: LocaleOptions }) {
         inputMode="decimal"
         maxLength={10}
       />
+      {renderSelect("country", "Country", listCountryChoices(locales))}
+      {renderSelect("timeZone", "Time zone", listTimeZoneChoices(locales))}
+      {renderSelect(
+        "currency",
+        "Currency",
+        listCurrencyChoices(locales),
+        "This can’t be changed after your first booking.",
+      )}
       <Text variant="caption" color="muted" align="center">
         Joining a team instead? Ask the owner to invite {account?.email ?? account?.phone}.
       </Text>

@@ -48,7 +48,7 @@ export function InvitationsScreen({ navigation }: EntryScreenProps<"Invitations"
         <Button
           variant="link"
           label="Set up my own business instead"
-          onPress={() => navigation.navigate("CreateBusiness")}
+          onPress={() => navigation.navigate("CreateBusiness", undefined, { pop: true })}
         />
         <Button variant="link" label="Sign out" onPress={signOut} />
       </Column>

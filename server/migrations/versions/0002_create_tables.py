@@ -137,10 +137,24 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=True),
         sa.Column("actor_staff_id", sa.Uuid(), nullable=True),
-        sa.Column("subject_name", sa.String(), nullable=True),
+        sa.Column("deduplication_key", sa.String(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_event")),
+    )
+    op.create_index(
+        op.f("ix_notification_event_business_id_created_at"),
+        "notification_event",
+        ["business_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_event_business_id_deduplication_key"),
+        "notification_event",
+        ["business_id", "deduplication_key"],
+        unique=True,
     )
     op.create_table(
         "rate_limit_window",
@@ -762,9 +776,44 @@ def upgrade() -> None:
         ["staff_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "notification_preference",
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_kinds", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_member.id"],
+            name=op.f("fk_notification_preference_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("staff_id", name=op.f("pk_notification_preference")),
+    )
+    op.create_table(
+        "notification_read",
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["notification_event.id"],
+            name=op.f("fk_notification_read_event_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_member.id"],
+            name=op.f("fk_notification_read_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("staff_id", "event_id", name=op.f("pk_notification_read")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("notification_read")
+    op.drop_table("notification_preference")
     op.drop_index(op.f("ix_assistant_message_staff_id_sequence"), table_name="assistant_message")
     op.drop_table("assistant_message")
     op.drop_index(op.f("ix_staff_member_phone"), table_name="staff_member")
@@ -859,6 +908,12 @@ def downgrade() -> None:
     op.drop_table("waiver_template")
     op.drop_table("sign_in_code")
     op.drop_table("rate_limit_window")
+    op.drop_index(
+        op.f("ix_notification_event_business_id_deduplication_key"), table_name="notification_event"
+    )
+    op.drop_index(
+        op.f("ix_notification_event_business_id_created_at"), table_name="notification_event"
+    )
     op.drop_table("notification_event")
     op.drop_table("media_file")
     op.drop_table("idempotency_record")
