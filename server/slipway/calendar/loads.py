@@ -35,7 +35,7 @@ SELECT_DAY_TOTALS = (
     .where(
         match_tenant(BookingLine),
         match_occupied_range(DAYS.c.starts_at, DAYS.c.ends_at),
-        OCCUPIED_UNTIL > DAYS.c.starts_at,
+        DAYS.c.starts_at < OCCUPIED_UNTIL,
         IS_NOT_EXPIRED,
     )
     .correlate(DAYS)

@@ -39,12 +39,16 @@ class MovePlanner:
         self.blocks = list(blocks)
         self.buffer = buffer
 
-    def plan_move(self, booking: BookingSummary, lines: Sequence[BookingLineSummary]) -> BookingMove:
+    def plan_move(
+        self, booking: BookingSummary, lines: Sequence[BookingLineSummary]
+    ) -> BookingMove:
         """Each of `lines` keeps its fleet item if that is free, or else gets a substitute."""
         if booking.status not in NOT_STARTED_STATUSES:
             return BookingMove(booking_id=booking.id, lines=[], failure="not_movable")
         blocks = [block for block in self.blocks if block.booking_id != booking.id]
-        own_items = {line.id: self.find_free_item(self.list_own(line), line, blocks) for line in lines}
+        own_items = {
+            line.id: self.find_free_item(self.list_own(line), line, blocks) for line in lines
+        }
         moved_lines = {}
         # Lines that keep their fleet item go first, so that no substitute takes it.
         for line in sorted(lines, key=lambda line: own_items[line.id] is None):

@@ -35,8 +35,8 @@ def match_affected_lines(starts_at: SqlExpression, ends_at: SqlExpression) -> Co
     return and_(
         match_tenant(BookingLine),
         match_occupied_range(starts_at, ends_at),
-        LINE_STATE != inline_text("returned"),
-        OCCUPIED_UNTIL > starts_at,
+        inline_text("returned") != LINE_STATE,
+        starts_at < OCCUPIED_UNTIL,
     )
 
 
