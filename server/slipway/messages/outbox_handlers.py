@@ -15,6 +15,7 @@ from slipway.messages.contents import ALLOWED_STATUSES, BookingEmailWriter
 from slipway.messages.layout import EmailContent, build_email
 from slipway.outbox.models import OutboxMessage
 from slipway.outbox.queueing import MessageHandler, MessageObsoleteError
+from slipway.waivers.links import build_waiver_url, mark_waiver_link_sent
 
 
 async def _read_booking(context: BusinessContext, message: OutboxMessage) -> BookingDetail:
@@ -75,7 +76,11 @@ async def send_schedule(context: BusinessContext, message: OutboxMessage) -> Non
     booking = await _read_booking(context, message)
     writer = _create_writer(context, booking)
     write = writer.write_confirmation if message.kind == "confirmation" else writer.write_change
-    await _send_content(context, message, write(None))
+    has_unsigned_rider = booking.signed_waiver_count < booking.rider_count
+    waiver_url = build_waiver_url(context, booking.id) if has_unsigned_rider else None
+    await _send_content(context, message, write(waiver_url))
+    if waiver_url:
+        await mark_waiver_link_sent(context, booking.id)
 
 
 async def send_cancellation(context: BusinessContext, message: OutboxMessage) -> None:

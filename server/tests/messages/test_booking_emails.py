@@ -6,6 +6,7 @@ import pytest
 from slipway.bookings.models import Booking
 from slipway.messages import staff_emails
 from slipway.messages.booking_emails import enqueue_booking_email
+from slipway.waivers.links import build_waiver_url
 from tests.documents.shortcuts import get_documents
 from tests.messages.shortcuts import list_statuses, post_email, queue_email
 from tests.support.api import CUSTOMER, build_edit, read_error, read_json
@@ -111,6 +112,25 @@ async def test_confirmation_gives_time_balance_and_terms(owner, booking, deliver
     assert "Spark 1 (July 10, 10:00 AM – 11:00 AM): $50.00" in message.body
     assert "Balance due: $55.00" in message.body
     assert "Free until the day before." in message.body
+
+
+async def test_confirmation_carries_the_waiver_link_and_marks_it_sent(
+    owner, booking, deliver_email, open_context
+):
+    message = await deliver_email(booking, "confirmation")
+
+    async with open_context() as context:
+        assert build_waiver_url(context, UUID(booking["id"])) in message.html
+    assert (await owner.get_booking(booking))["waiverLinkSentAt"] is not None
+
+
+async def test_confirmation_omits_the_waiver_link_once_every_rider_has_signed(
+    booking, deliver_email, open_context
+):
+    async with open_context() as context:
+        (await context.get_record(Booking, UUID(booking["id"]))).signed_waiver_count = 1
+
+    assert "waiver" not in (await deliver_email(booking, "confirmation")).body
 
 
 async def test_change_gives_the_new_time(owner, booking, deliver_email):
