@@ -1,9 +1,16 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 
 import { darkTheme, lightTheme, type Theme } from "@/constants/theme";
 
+// One system listener for the whole app: `useColorScheme` would add one per text and icon.
+const useThemeStore = create<{ isDark: boolean }>((setState) => {
+  Appearance.addChangeListener(({ colorScheme }) => setState({ isDark: colorScheme === "dark" }));
+  return { isDark: Appearance.getColorScheme() === "dark" };
+});
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return useThemeStore().isDark ? darkTheme : lightTheme;
 }
 
 /** Returns a hook for the style sheet of the current theme. `buildStyles` runs once per theme. */

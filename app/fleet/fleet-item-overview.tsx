@@ -88,7 +88,7 @@ export function FleetItemOverview({ fleetItem }: { fleetItem: FleetItem }) {
           label="Show online"
           subtitle={
             status === "active"
-              ? "Customers can book it on your website"
+              ? "Bookable on your website"
               : "Stays off your website until it’s active"
           }
           {...onlineToggle}

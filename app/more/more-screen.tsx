@@ -53,7 +53,7 @@ export function MoreScreen() {
         <MenuRow
           icon="cog-outline"
           title="Settings"
-          subtitle="Business, online booking, waiver and staff"
+          subtitle="Business, website, waiver and staff"
           onPress={() => navigation.navigate("Settings")}
         />
       </ListGroup>

@@ -7,6 +7,7 @@ import { playHaptic } from "@/lib/haptics";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+const MAX_EQUAL_WIDTH_LABEL_LENGTH = 8;
 const SURFACE_COLORS = { fill: "primary", selectedText: "onPrimary", text: "muted" } as const;
 const HEADER_COLORS = { fill: "onHeader", selectedText: "header", text: "onHeaderMuted" } as const;
 
@@ -30,6 +31,9 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, selectedText, text } = onHeader ? HEADER_COLORS : SURFACE_COLORS;
+  const hasLongLabel =
+    options.length > 2 &&
+    options.some((option) => option.label.length > MAX_EQUAL_WIDTH_LABEL_LENGTH);
   return (
     <View
       role="radiogroup"
@@ -45,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.accessibilityLabel ?? option.label}
             aria-checked={isChecked}
             disabled={disabled}
-            style={styles.segment}
+            style={[styles.segment, hasLongLabel && styles.contentSizedSegment]}
             onPress={() => {
               playHaptic("selection");
               onChange(option.value);
@@ -78,7 +82,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   headerTrack: { borderWidth: 0, backgroundColor: colors.headerControl },
-  segment: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+  contentSizedSegment: { flexBasis: "auto" },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 3,
+  },
   thumb: {
     flexGrow: 1,
     alignItems: "center",

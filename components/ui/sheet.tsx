@@ -8,6 +8,7 @@ import {
 import { useFocusEffect } from "@react-navigation/native";
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, spacing } from "@/constants/theme";
@@ -38,6 +39,8 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+const STICKY_HEADER_INDICES = [0];
+const ANIMATION_CONFIG = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /** Presents on mount. On unmount, `BottomSheetModal` animates its last content out. */
 function OpenSheet({
@@ -80,6 +83,7 @@ function OpenSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -91,13 +95,14 @@ function OpenSheet({
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={STICKY_HEADER_INDICES}
+      >
+        <View style={styles.header}>
           <Row>
             <Column flex>
               <Text role="heading" variant="heading" numberOfLines={2}>
@@ -111,6 +116,8 @@ function OpenSheet({
             </Column>
             <IconButton icon="close" label="Close" variant="tonal" onPress={onClose} />
           </Row>
+        </View>
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <InsideSheetContext value>{children}</InsideSheetContext>
           {footer ? (
             <Row gap="md" style={styles.footer}>
@@ -149,10 +156,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.track}`,
     pointerEvents: "none",
   },
   handle: {
@@ -162,6 +167,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.track,
+  },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   footer: { marginTop: spacing.xs },

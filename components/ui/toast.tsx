@@ -27,11 +27,18 @@ export interface ToastOptions {
   action?: LabeledAction;
 }
 
-const useToastStore = create<{ toast: ToastOptions | null }>(() => ({ toast: null }));
+interface ActiveToast extends ToastOptions {
+  expiresAtMs: number;
+}
+
+const useToastStore = create<{ toast: ActiveToast | null }>(() => ({ toast: null }));
 
 /** Replaces the current toast. The toast follows the user to the next screen. */
 export function showToast({ message, tone = "success", action }: ToastOptions): void {
-  useToastStore.setState({ toast: { message, tone, action } });
+  const durationMs = action || tone === "error" ? EXTENDED_DURATION_MS : DURATION_MS;
+  useToastStore.setState({
+    toast: { message, tone, action, expiresAtMs: Date.now() + durationMs },
+  });
   playHaptic(tone === "info" ? "impact" : tone);
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -45,7 +52,7 @@ export function ToastHost() {
   return toast && <Toast toast={toast} />;
 }
 
-function Toast({ toast }: { toast: ToastOptions }) {
+function Toast({ toast }: { toast: ActiveToast }) {
   const { message, tone = "success", action } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -57,8 +64,7 @@ function Toast({ toast }: { toast: ToastOptions }) {
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: 180 }));
-    const isExtended = toast.action !== undefined || toast.tone === "error";
-    const timeout = setTimeout(dismissToast, isExtended ? EXTENDED_DURATION_MS : DURATION_MS);
+    const timeout = setTimeout(dismissToast, toast.expiresAtMs - Date.now());
     return () => clearTimeout(timeout);
   }, [toast, progress]);
 
