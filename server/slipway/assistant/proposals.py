@@ -14,6 +14,7 @@ from slipway.core.errors import ConflictError
 from slipway.fleet.models import FleetItem
 from slipway.fleet.schemas import FleetItemCreate, FleetItemUpdate
 from slipway.fleet.service import create_fleet_items, update_fleet_item
+from slipway.waivers.templates import read_current_template, save_template
 from slipway.zones.schemas import DeliveryZoneCreate
 from slipway.zones.service import create_zone, list_zones
 
@@ -62,6 +63,9 @@ async def is_proposal_current(context: BusinessContext, proposal: Proposal) -> b
     fleet_items_by_id = {item.id: item for item in fleet_items}
     fleet_item_names = {item.name.casefold() for item in fleet_items}
     zone_names = {zone.name.casefold() for zone in await list_zones(context)}
+    agreement = proposal.agreement
+    if agreement and (await read_current_template(context)).version != agreement.before_version:
+        return False
     return (
         currency == proposal.currency
         and all(item.name.casefold() not in fleet_item_names for item in proposal.new_fleet_items)
@@ -91,3 +95,5 @@ async def write_proposal(context: BusinessContext, proposal: Proposal) -> None:
         await update_fleet_item(context, change.fleet_item_id, FleetItemUpdate(**values))
     for zone in proposal.new_zones:
         await create_zone(context, DeliveryZoneCreate.from_record(zone))
+    if proposal.agreement:
+        await save_template(context, proposal.agreement.after_text)

@@ -113,7 +113,7 @@ class ProposeAgreement(ToolArguments):
     """Propose a rental agreement (waiver) with clauses for the craft types in the fleet."""
 
     tool_name = "propose_agreement"
-    extra_clauses: list[str] = Field(
+    extra_clauses: list[Annotated[str, Field(min_length=1, max_length=1000)]] = Field(
         default=[], max_length=10, description="Further clauses that the user asked for"
     )
 

@@ -74,7 +74,9 @@ async def summarize_fleet_usage(
 ) -> FleetUsage:
     business = context.business
     starts_at, ends_at = get_date_bounds(start_date, end_date, business.time_zone)
-    open_intervals = list_open_intervals(business, start_date, end_date)
+    # Days that are still to come would dilute the utilization of a period in progress.
+    last_date = context.today if start_date <= context.today <= end_date else end_date
+    open_intervals = list_open_intervals(business, start_date, last_date)
     open_minutes = sum(count_minutes(*interval) for interval in open_intervals)
     rows = await context.execute(
         SELECT_USAGE,

@@ -20,8 +20,8 @@ from slipway.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod, R
 from slipway.reports.periods import list_dates, match_period
 from slipway.reports.schemas import (
     BucketUnit,
-    LedgerBucket,
     CashEntry,
+    LedgerBucket,
     LedgerSummary,
     LedgerTotals,
     MethodTotals,

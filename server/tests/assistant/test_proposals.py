@@ -152,7 +152,7 @@ async def test_apply_is_all_or_nothing(owner):
     [
         ("set kayaks to 30/h", "There are no kayaks"),
         ("set Spark 1 to 50/h", "nothing would change"),
-        ("lower Spark 1 by 60", "can't be negative"),
+        ("lower Spark 1 by 60", "can’t be negative"),
         ("add a kayak at 1.200/h", "more than one way"),
         ("add a boat for 500 people at 90/h", "1 to 100 riders"),
         ("set Spark 1 to 5 for 2 minutes", "from 5 minutes"),

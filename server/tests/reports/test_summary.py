@@ -104,6 +104,10 @@ async def test_utilization_is_the_rented_share_of_opening_hours(owner, booking):
     ]
 
 
+async def test_utilization_of_a_period_in_progress_ends_today(owner, booking):
+    assert (await get_report(owner, TEST_DATE, TOMORROW))["fleet"]["utilizationPct"] == 10
+
+
 async def test_overnight_rental_uses_both_days_and_earns_on_the_first(owner, jet_ski):
     await owner.create_booking(jet_ski, start="16:00", minutes=17 * 60)
 

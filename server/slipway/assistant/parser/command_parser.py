@@ -29,7 +29,7 @@ OWNER_ONLY_REPLY = (
     "I can answer questions about bookings."
 )
 OUT_OF_RANGE_REPLY = "One of those numbers or dates is out of range. Check it and try again."
-RETRY_PREFIX = "Sorry, I didn't catch that. "
+RETRY_PREFIX = "Sorry, I didn’t catch that. "
 
 
 @dataclass(frozen=True)
@@ -76,7 +76,7 @@ def interpret_conversation(conversation: Conversation) -> Interpretation:
 
 def interpret_answer(follow_up: FollowUp, text: str, conversation: Conversation) -> Interpretation:
     if re.fullmatch(rf"(?:{CANCEL_PHRASE})\W*", text, re.IGNORECASE):
-        return "OK, I've dropped that."
+        return "OK, I’ve dropped that."
     try:
         return interpret_command(follow_up.command_text, (*follow_up.answers, text), conversation)
     except InvalidAnswerError:
@@ -131,7 +131,7 @@ def parse_change(text: str, answers: Sequence[str], conversation: Conversation) 
         is_mentioned = re.search(pattern, " ".join([text, *answers]), re.IGNORECASE)
         if is_mentioned and currency != conversation.currency:
             raise CommandDeclinedError(
-                f"Your prices are in {conversation.currency}, and I can't convert from {currency}."
+                f"Your prices are in {conversation.currency}, and I can’t convert from {currency}."
             )
     return arguments
 
@@ -161,7 +161,7 @@ def format_examples(conversation: Conversation) -> str:
 
 
 def format_unknown_reply(conversation: Conversation) -> str:
-    return f"I didn't understand that. Try one of these:\n{format_examples(conversation)}"
+    return f"I didn’t understand that. Try one of these:\n{format_examples(conversation)}"
 
 
 def format_unknown_change(error: UnrecognizedTextError, conversation: Conversation) -> str:
@@ -169,6 +169,6 @@ def format_unknown_change(error: UnrecognizedTextError, conversation: Conversati
         return OWNER_ONLY_REPLY
     subject = f"“{' '.join(error.words[:6])}”" if error.words else "that"
     return (
-        f"I didn't understand {subject}, so I haven't drafted anything. "
+        f"I didn’t understand {subject}, so I haven’t drafted anything. "
         f"Ask for one kind of change at a time, like:\n{grammar.CHANGE_EXAMPLES}"
     )

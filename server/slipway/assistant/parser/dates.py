@@ -59,6 +59,10 @@ def create_month_range(year: int, month: int) -> DateRange:
     return create_range(date(year, month, 1), 0, calendar.monthrange(year, month)[1])
 
 
+def create_year_range(year: int) -> DateRange:
+    return DateRange(date(year, 1, 1), date(year, 12, 31))
+
+
 def resolve_weekday(found: DateMatch) -> DateRange:
     weekday = WEEKDAY_PREFIXES.index(found.match["weekday"][:3].casefold())
     direction = found.get_offset() or found.direction
@@ -91,8 +95,7 @@ def resolve_relative_month(found: DateMatch) -> DateRange:
 
 
 def resolve_year(found: DateMatch) -> DateRange:
-    year = found.today.year + found.get_offset()
-    return DateRange(date(year, 1, 1), date(year, 12, 31))
+    return create_year_range(found.today.year + found.get_offset())
 
 
 def resolve_calendar_date(found: DateMatch) -> DateRange:
@@ -145,6 +148,7 @@ DATE_RULES: dict[str, Callable[[DateMatch], DateRange]] = {
     rf"{OFFSET} week": resolve_week,
     rf"{OFFSET} month": resolve_relative_month,
     rf"{OFFSET} year": resolve_year,
+    r"20[2-9]\d": lambda found: create_year_range(int(found.match[0][:4])),
     rf"(?:{OFFSET} )?{WEEKDAY}": resolve_weekday,
 }
 
@@ -182,7 +186,7 @@ def take_date_range(utterance: Utterance, today: date, direction: int) -> DateRa
             try:
                 ranges.append(resolve(DateMatch(match, today, direction)))
             except (ValueError, OverflowError) as error:
-                raise CommandDeclinedError(f"I can't find “{match[0]}” in the calendar.") from error
+                raise CommandDeclinedError(f"I can’t find “{match[0]}” in the calendar.") from error
     if not ranges:
         return None
     if utterance.take("since"):

@@ -95,6 +95,7 @@ def take_price_change(
     request: CommandRequest, clause: Utterance, update: FleetItemUpdate, sign: int | None
 ) -> None:
     """Consume the rest of `clause` and store its price change, if any, in `update`."""
+    clause.take(rf"from {AMOUNT}(?:{PER_HOUR})?(?= to )")
     is_absolute = clause.find(rf"(?:to|at) {AMOUNT}")
     if sign and not is_absolute and take_price_difference(clause, update, sign):
         clause.require_only(FILLER_WORDS)

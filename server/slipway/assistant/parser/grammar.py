@@ -45,7 +45,7 @@ CHANGE_COMMANDS = (
     Command(rf"{ADD_VERB}|^(?:\d+|new)", parse_new_fleet_items),
     Command(
         rf"{CHANGE_VERB}|\d\w*|an hour|per hour|maintenance|repairs?|service|(?:re)?activate"
-        r"|retired|publish|unhide|online|offline|(?:web ?)?site",
+        r"|broken|retired|publish|unhide|online|offline|(?:web ?)?site",
         parse_fleet_updates,
     ),
 )
@@ -91,7 +91,7 @@ QUESTION_COMMANDS = (
 )
 
 QUESTION_EXAMPLES = (
-    "• Who is still out?\n• What's free tomorrow at 2pm?\n• Tomorrow's rentals\n"
+    "• Who is still out?\n• What’s free tomorrow at 2pm?\n• Tomorrow’s rentals\n"
     "• Who owes money?\n• Any unsigned waivers?"
 )
 CHANGE_EXAMPLES = (
@@ -106,7 +106,7 @@ HELP_PHRASE = (
 
 # Matched at the start of the text, before any command.
 REPLY_BY_PHRASE = {
-    r"(?:thanks?|thank you|thx|cheers|great|perfect)\W*$": "You're welcome.",
+    r"(?:thanks?|thank you|thx|cheers|great|perfect)\W*$": "You’re welcome.",
     r"(?:yes|apply|confirm|do it|go ahead|save)(?: it| that| please)?\W*$": (
         "To save a draft, tap Apply on its card. I never save anything from a typed message."
     ),
@@ -116,15 +116,18 @@ REPLY_BY_PHRASE = {
     ),
     r"cancel|reschedule|move|extend|refund|void|check(?: \w+){0,2} (?:in|out)\b(?!.*(?:free|avail))"
     r"|record|email|send|text|call": (
-        "I can't do that from here. Open the booking from Today or Calendar and do it there."
+        "I can’t do that from here. Open the booking from Today or Calendar and do it there."
     ),
     r"book|reserve|(?:add|create|make|new) (?:an? )?(?:new )?(?:booking|reservation|walk-?up)": (
-        "I can't take bookings. Tap + on Today, or ask me what's free first."
+        "I can’t take bookings. Tap + on Today, or ask me what’s free first."
     ),
     r"how (?:do|can) (?:i|we)|how to|where (?:do|can) (?:i|we)": (
-        "I can't explain the app's screens. Say “help” to see what I can do."
+        "I can’t explain the app’s screens. Say “help” to see what I can do."
+    ),
+    r"(?:set(?! ?up)|change|update|raise|lower) .*(?:fees?|zones?)": (
+        "I can add delivery zones but not change one. Open More, then Delivery zones."
     ),
     r"delete|remove|erase|rename": (
-        "I can't delete or rename anything. Open the craft, zone or booking and do it there."
+        "I can’t delete or rename anything. Open the craft, zone or booking and do it there."
     ),
 }

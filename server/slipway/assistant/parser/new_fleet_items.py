@@ -1,6 +1,7 @@
 """Parses "add three paddleboards at 25/h and a pontoon called Breeze at $150 an hour"."""
 
 import re
+from collections.abc import Sequence
 from decimal import Decimal
 
 from slipway.assistant.parser.outcomes import CommandDeclinedError, UnrecognizedTextError
@@ -33,6 +34,7 @@ from slipway.assistant.tool_arguments import (
 ADD_VERB = (
     r"add|create|register|set ?up|(?:i|we)(?:'ve| have)? (?:just |also )?"
     r"(?:have|own|got|bought|purchased|rent(?: out)?)|(?:just )?(?:got|bought)"
+    r"|put(?=.* in (?:the|my|our) fleet)|(?:i|we)(?: want| need|'d like)(?=.*(?:/ ?h|per hour))"
 )
 FILLER_WORDS = COMMON_FILLER_WORDS | create_word_set(
     "fleet in into that which priced price rate costing cost costs charge charging rent rents "
@@ -56,7 +58,8 @@ TYPE = "|".join(synonym.pattern for synonym in TYPE_SYNONYMS)
 ITEM_PHRASE = (
     rf"(?<![-$€£¥/'])(?:(?P<quantity>(?!a few){QUANTITY})(?: ?[x×])? )?"
     rf"(?P<modifiers>(?:{MODIFIER} ){{0,4}}?)(?P<type>{TYPE})(?P<plural>{PLURAL_SUFFIX})?"
-    rf"(?! (?:{TYPE}))(?: [x×] ?(?P<trailing_quantity>\d{{1,4}}))?"
+    rf"(?! (?:{TYPE}))(?: [x×] ?(?P<trailing_quantity>\d{{1,4}})"
+    r"|(?<!s) #?(?P<name_number>\d{1,3})(?= at | for |$))?"
 )
 EXISTING_ITEM_PHRASE = rf"(?:for|to|on)(?: all)?(?: the| my| our)? (?:{TYPE})(?:{PLURAL_SUFFIX})?"
 NAMES = (
@@ -86,18 +89,38 @@ def parse_new_fleet_items(request: CommandRequest) -> ProposeFleetItems:
         if clause_prices.unpriced_minutes:
             raise UnrecognizedTextError
 
+    price_indexes = find_price_indexes(phrases)
     groups = []
-    for index, phrase in enumerate(phrases):
-        clause_end = len(clauses[index].text)
+    for index, price_index in price_indexes.items():
+        phrase, clause_end = phrases[index], len(clauses[index].text)
         names = [
-            match["names"] for match in name_matches if phrase.end() <= match.start() < clause_end
+            item["names"] for item in name_matches if phrase.end() <= item.start() < clause_end
         ]
-        hourly_price = prices[index].hourly_price
+        hourly_price = prices[price_index].hourly_price
+        if price_index != index and prices[index].hourly_price is not None:
+            raise UnrecognizedTextError
         if hourly_price is None and is_price_shared:
             hourly_price = prices[-1].hourly_price
         group = build_group(request, phrase, " and ".join(names), capacities[index], hourly_price)
-        groups.append(group.model_copy(update={"presets": prices[index].presets}))
+        groups.append(group.model_copy(update={"presets": prices[price_index].presets}))
     return ProposeFleetItems(groups=groups)
+
+
+def find_price_indexes(phrases: Sequence[re.Match[str]]) -> dict[int, int]:
+    """Map the index of each phrase that adds items to that of the phrase that prices them.
+
+    They differ in "I have 2 kayaks and a boat. Kayaks are 20/h".
+    """
+    price_indexes: dict[int, int] = {}
+    for index, phrase in enumerate(phrases):
+        is_reference = phrase["plural"] and not phrase["quantity"] and not phrase["modifiers"]
+        antecedents = [
+            earlier_index
+            for earlier_index in price_indexes
+            if find_synonym(phrases[earlier_index]["type"]) == find_synonym(phrase["type"])
+        ]
+        price_indexes[antecedents[0] if is_reference and len(antecedents) == 1 else index] = index
+    return price_indexes
 
 
 def take_capacity(utterance: Utterance) -> int | None:
@@ -124,6 +147,8 @@ def build_group(
     noun = base_name.lower() + ("s" if phrase["plural"] else "")
 
     names = split_names(name_text, is_plural=bool(phrase["plural"]))
+    if phrase["name_number"]:
+        names = [f"{base_name} {phrase['name_number']}"]
     if quantity_text := phrase["trailing_quantity"] or phrase["quantity"]:
         quantity = parse_quantity(quantity_text)
     elif phrase["plural"] and len(names) < 2:

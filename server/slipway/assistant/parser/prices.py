@@ -17,7 +17,8 @@ from slipway.assistant.tool_arguments import PresetArguments
 
 # A number without "per hour" is a price only if it is marked as money or follows one of these.
 MARKED_AMOUNT = (
-    r"(?:(?:to|at|for|is|are|be|costs?|costing|charge|price|rate|now) |[@=] ?|(?<=[:,] )"
+    r"(?:(?:to|at|for|is|are|be|costs?|costing|charge|now|(?:price|rate)(?: of)?) "
+    r"|[@=] ?|(?<=[:,] )"
     rf"|(?=[$€£¥]|\S+ (?:dollar|buck|euro|pound))){AMOUNT}"
 )
 
@@ -31,6 +32,7 @@ class Prices:
 
 def take_prices(clause: Utterance, *, requires_hour_unit: bool = False) -> Prices:
     """Consume an hourly price and presets. Durations and amounts pair up in order."""
+    clause.take(r"(?<=at )an?(?= (?:hourly )?(?:price|rate))")
     hourly_price = take_amount(clause, HOURLY_AMOUNT)
     clause.text = clause.text.replace("/day", " a day")
     durations = clause.take_all(DURATION)

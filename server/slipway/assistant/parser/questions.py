@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from slipway.assistant.parser.dates import FUTURE, PAST, DateRange, take_date_range
 from slipway.assistant.parser.outcomes import CommandDeclinedError, UnrecognizedTextError
-from slipway.assistant.parser.quantities import take_duration_minutes
+from slipway.assistant.parser.quantities import NUMBER, take_duration_minutes
 from slipway.assistant.parser.request import CommandRequest
 from slipway.assistant.parser.selections import create_selection, take_subjects
 from slipway.assistant.parser.times import TimeWindow, take_time_window
@@ -29,14 +29,15 @@ UNKNOWN_PERIOD = (
     r"|holiday|day|week|month|year|\d{4}"
 )
 NON_CUSTOMER_WORDS = COMMON_FILLER_WORDS | create_word_set(
-    "what who that there here let me us a any all now later we i you how anyone"
+    "what who that there here let me us a any all now later we i you how anyone not never yet "
+    "already still everyone everybody been"
 )
 CUSTOMER_NAME = r"(?P<name>[^\W\d][\w'-]*(?: [^\W\d][\w'-]*){0,2}?)"
 CUSTOMER_PATTERNS = (
     rf"(?:{BOOKING_NOUN}) (?:for|under|of) {CUSTOMER_NAME}(?=[ ?.!]*$)",
     rf"(?:is|find|show(?: me)?|open|up) {CUSTOMER_NAME}'s (?:next )?(?:{BOOKING_NOUN})",
     rf"(?:does|did|has) {CUSTOMER_NAME} (?:still )?(?:owe|pay|paid|signed|sign|booked|have a)",
-    rf"when is {CUSTOMER_NAME} (?:coming|booked|due|arriving)",
+    rf"is {CUSTOMER_NAME} (?:coming|booked|due|arriving|back)",
     rf"^(?:find|look up|search for) {CUSTOMER_NAME}(?=[ ?.!]*$)",
 )
 UPCOMING_DAY_COUNT = 7
@@ -89,6 +90,8 @@ def parse_availability(request: CommandRequest) -> FindFreeFleetItems:
     start_date, end_date = read_period(request, FUTURE, DateRange(now.date(), now.date()))
     window = take_time_window(utterance, now)
     duration_minutes = 480 if is_all_day else take_duration_minutes(utterance)
+    utterance.take(NUMBER)
+    check_is_on_topic(utterance)
     if start_date != end_date:
         start_date = request.ask_user(
             "On which day?", lambda answer: take_date_range(answer, now.date(), FUTURE)

@@ -33,16 +33,18 @@ ZONE_NAME_WORD = (
     rf"(?!(?:{'|'.join(sorted(ZONE_NAME_STOP_WORDS))}|{CURRENCY_WORD})(?![\w']))"
     rf"(?!{NUMBER}(?: (?:{CURRENCY_WORD}|and)|\W*$|,))[^\W\d][\w'-]*"
 )
+LETTERED_ZONE_NAME = r"zone (?:[a-z]|\d{1,2})(?=,? (?:for|at|fee|with|[$€£])|$)"
 # A trailing number belongs to the name only when a fee follows: "Pier 39 for $20".
 ZONE_NAME = (
-    rf"(?:(?:called|named) )?(?:\"(?P<quoted>[^\"]+)\"|(?P<name>{ZONE_NAME_WORD}"
+    rf"(?:(?:called|named) )?(?:\"(?P<quoted>[^\"]+)\"|"
+    rf"(?P<name>{LETTERED_ZONE_NAME}|(?:(?-i:The) )?{ZONE_NAME_WORD}"
     rf"(?:(?:(?<=\b[a-z]{{2}})\.)? (?:of )?{ZONE_NAME_WORD}){{0,4}}"
     r"(?: \d{1,3}(?=,? (?:for|at|fee|with|[$€£])))?))"
 )
 
 AGREEMENT_NOUN = r"agreement|waiver|contract|terms(?: and conditions)?|release form"
 AGREEMENT_VERB = (
-    r"draft|write|rewrite|create|make|generate|prepare|draw up|set ?up|add|new"
+    r"draft|write|rewrite|update|create|make|generate|prepare|draw up|set ?up|add|new"
     r"|(?:i|we) (?:need|want)"
 )
 AGREEMENT_FILLER_WORDS = COMMON_FILLER_WORDS | create_word_set(
@@ -56,8 +58,7 @@ def parse_delivery_zones(request: CommandRequest) -> ProposeDeliveryZones:
     if not (utterance.take(DELIVERY_VERB) or utterance.take(rf"^(?:{ZONE_VERB})")):
         raise UnrecognizedTextError
     postcode_matches = utterance.take_all(POSTCODES)
-    # "Zone A" is a name; the noun is dropped everywhere else.
-    utterance.take_all(rf"{ZONE_NOUN}(?! [b-z](?!\w))")
+    utterance.take_all(rf"(?!{LETTERED_ZONE_NAME}){ZONE_NOUN}")
     name_matches = utterance.take_all(ZONE_NAME)
     clauses = utterance.split_clauses([match.span() for match in name_matches])
     fees = [take_fee(clause) for clause in clauses]

@@ -49,7 +49,7 @@ def parse_clock_minutes(text: str) -> int:
         return 12 * 60
     hour, minute = parse_quantity(parts["hour"]), int(parts["minute"] or 0)
     if hour > (12 if parts["meridiem"] else 23) or minute > 59:
-        raise CommandDeclinedError(f"I can't read “{text}” as a time. Try 2pm or 14:00.")
+        raise CommandDeclinedError(f"I can’t read “{text}” as a time. Try 2pm or 14:00.")
     if parts["meridiem"]:
         hour = hour % 12 + (12 if parts["meridiem"] == "p" else 0)
     elif hour < FIRST_MORNING_HOUR and not text.startswith("0"):

@@ -58,7 +58,8 @@ STATUS_BY_PHRASE: dict[str, FleetItemStatus] = {
     r"(?:out of|back from) (?:maintenance|repair)|back in(?:to)? service|(?:re)?activate|active": (
         "active"
     ),
-    r"(?:(?:in|into|under|for) )?(?:maintenance|repairs?)|out of service": "maintenance",
+    r"(?:(?:in|into|under|for|needs) )?(?:maintenance|repairs?)": "maintenance",
+    r"out of service|broken": "maintenance",
     r"retired?": "retired",
 }
 
@@ -102,5 +103,6 @@ QUESTION_WORDS = COMMON_FILLER_WORDS | create_word_set(
     "goes going back out due late overdue past behind water returned return booking bookings "
     "booked rental rentals rented reservation reservations schedule scheduled agenda busy arriving "
     "upcoming up look looks looking like happening customers people craft fleet price prices "
-    "pricing rate rates preset presets cost costs charge per hour hourly maintenance"
+    "pricing rate rates preset presets cost costs charge per hour hourly maintenance free "
+    "available availability open left book rent next slots"
 )

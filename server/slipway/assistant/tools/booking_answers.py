@@ -165,7 +165,7 @@ async def find_customer_bookings(turn: Turn, arguments: FindCustomerBookings) ->
     )
     bookings = await fetch_summaries(turn.context, statement)
     if not bookings:
-        return ToolResult(f"I can't find a booking for “{name}”.")
+        return ToolResult(f"I can’t find a booking for “{name}”.")
     links = [create_link(turn, booking) for booking in bookings]
     for booking, link in zip(bookings, links, strict=True):
         due_text = f"{turn.formatter.format_money(booking.balance)} due"

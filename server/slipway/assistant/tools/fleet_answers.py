@@ -21,7 +21,7 @@ async def find_free_fleet_items(turn: Turn, arguments: FindFreeFleetItems) -> To
     fleet_items = [item for item in selected_items if item.status == "active"]
     if not fleet_items:
         raise ToolRefusedError(
-            "Those craft are in maintenance or retired, so they can't be booked."
+            "Those craft are in maintenance or retired, so they can’t be booked."
         )
     start_date, duration = arguments.start_date, timedelta(minutes=arguments.duration_minutes)
     starts_at = convert_to_utc(start_date, arguments.start_time, business.time_zone)

@@ -22,7 +22,7 @@ DEFAULTS_BY_TYPE: dict[FleetItemType, tuple[str, int]] = {
     "other": ("Craft", 2),
 }
 DISCOUNT_PCT_BY_HOUR_COUNT = {2: 10, 4: 20, 8: 30}
-REVIEW_PROMPT = "Here's a draft. Check it, then tap Apply."
+REVIEW_PROMPT = "Here’s a draft. Check it, then tap Apply."
 
 
 async def propose_fleet_items(turn: Turn, arguments: tool.ProposeFleetItems) -> ToolResult:
@@ -65,7 +65,7 @@ def choose_names(turn: Turn, group: tool.NewFleetItemGroup, base_name: str) -> l
     if group.quantity not in (1, len(group.names)):
         raise ToolRefusedError(
             f"You gave {format_count(len(group.names), 'name')} for {group.quantity} craft. "
-            "Give one name each, or none and I'll number them."
+            "Give one name each, or none and I’ll number them."
         )
     used_names = {name.casefold() for name in existing_names}
     for name in group.names:
@@ -90,7 +90,7 @@ async def propose_fleet_updates(turn: Turn, arguments: tool.ProposeFleetUpdates)
         for fleet_item in turn.select_fleet_items(update):
             change = get_or_add_change(turn, fleet_item)
             amend_change(change, calculate_updated_values(turn, change.after, update))
-    return finish_changes(turn, REVIEW_PROMPT, "That's already how it is, so nothing would change.")
+    return finish_changes(turn, REVIEW_PROMPT, "That’s already how it is, so nothing would change.")
 
 
 async def propose_standard_presets(

@@ -55,7 +55,7 @@ async def summarize_payments(turn: Turn, arguments: SummarizePayments) -> ToolRe
 async def summarize_cash_for_staff(turn: Turn, arguments: SummarizePayments) -> ToolResult:
     today = turn.context.today
     if (arguments.start_date, arguments.end_date) != (today, today):
-        raise ToolRefusedError("Only an owner can see those totals. I can tell you today's cash.")
+        raise ToolRefusedError("Only an owner can see those totals. I can tell you today’s cash.")
     cash = await summarize_ledger(turn.context, today, today, method="cash")
     return ToolResult(
         f"Expected cash today is {turn.formatter.format_money(cash.totals.net_amount)}. "

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 from slipway.adapters.assistant import AssistantTool, AssistantTools, ToolRefusedError, ToolResult
 from slipway.assistant import tool_arguments as arguments
 from slipway.assistant.tools import (
+    agreement_drafts,
     booking_answers,
     fleet_answers,
     fleet_drafts,
@@ -33,9 +34,10 @@ PROPOSAL_TOOLS: dict[type[arguments.ToolArguments], ToolFunction] = {
     arguments.ProposeFleetUpdates: fleet_drafts.propose_fleet_updates,
     arguments.ProposeStandardPresets: fleet_drafts.propose_standard_presets,
     arguments.ProposeDeliveryZones: zone_drafts.propose_delivery_zones,
+    arguments.ProposeAgreement: agreement_drafts.propose_agreement,
 }
 
-PRICE_REFUSAL = "A price can't be negative or that large."
+PRICE_REFUSAL = "A price can’t be negative or that large."
 # By the field that the forms' own validation rejects.
 REFUSALS_BY_FIELD = {
     "name": "A name needs 1 to 100 characters.",
@@ -47,6 +49,7 @@ REFUSALS_BY_FIELD = {
 REFUSALS_BY_CODE = {
     "ambiguous_amount": "That price could be read in more than one way. Write it like 1200.",
     "amount_too_precise": "That price has more decimal places than your currency.",
+    "unknown_placeholder": "A clause can’t contain double braces.",
 }
 
 

@@ -47,7 +47,7 @@ class Turn:
         known_names = {item.name.casefold() for item in self.fleet_items}
         for name in selection.fleet_item_names:
             if name.casefold() not in known_names:
-                raise ToolRefusedError(f"I can't find “{name}” in your fleet.")
+                raise ToolRefusedError(f"I can’t find “{name}” in your fleet.")
         types = selection.fleet_item_types or (() if names else TYPE_PLURALS)
         fleet_items = [
             item
