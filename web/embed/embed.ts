@@ -2,6 +2,13 @@ import type { FrameMessage, HostMessage } from "./messages";
 
 const INITIAL_HEIGHT = 560;
 
+/** Light text means a dark site. A framed page takes its colour scheme from its frame. */
+function getHostColorScheme(element: Element): "light" | "dark" {
+  const [, red, green, blue] =
+    /^rgba?\((\d+), (\d+), (\d+)/.exec(getComputedStyle(element).color) ?? [];
+  return Number(red) + Number(green) + Number(blue) > 3 * 160 ? "dark" : "light";
+}
+
 /** Inserts the booking widget before `script` and keeps the frame as tall as its content. */
 function embedWidget(script: HTMLScriptElement): void {
   const { origin } = new URL(script.src);
@@ -11,6 +18,7 @@ function embedWidget(script: HTMLScriptElement): void {
   frame.style.cssText =
     "display:block;box-sizing:content-box;width:100%;max-width:960px;margin:0 auto;" +
     `border:0;border-radius:16px;scroll-margin-top:80px;height:${INITIAL_HEIGHT}px`;
+  frame.style.colorScheme = getHostColorScheme(script);
 
   function reportViewport(): void {
     const hiddenHeight = Math.max(0, frame.getBoundingClientRect().bottom - window.innerHeight);

@@ -1,5 +1,5 @@
 import { type ApiError, getRejectedPaths } from "./api";
-import { CARD_ERROR_MESSAGES, type CardErrors } from "./card-entry";
+import { CARD_ERROR_MESSAGES, type CardErrors } from "../../lib/card-entry";
 
 const FIELD_NAMES_BY_PATH: Record<string, keyof CardErrors> = {
   "card.holderName": "holderName",

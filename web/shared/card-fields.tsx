@@ -4,7 +4,7 @@ import {
   extractDigits,
   formatCardNumber,
   formatExpiry,
-} from "./card-entry";
+} from "../../lib/card-entry";
 import { TextField } from "./field";
 
 type CardFieldsProps = {

@@ -5,7 +5,7 @@ import { joinClassNames } from "./class-names";
 type ChipGroupProps<Value> = {
   /** The group's accessible name. It is not shown. */
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; detail?: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   className?: string;
@@ -49,6 +49,7 @@ export function ChipGroup<Value extends string | number>({
             onChange={() => onChange(option.value)}
           />
           {option.label}
+          {option.detail && <span className="chip-detail"> {option.detail}</span>}
         </label>
       ))}
     </div>

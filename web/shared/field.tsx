@@ -1,6 +1,9 @@
 import type { ComponentChildren, InputHTMLAttributes } from "preact";
 import { useId } from "preact/hooks";
 
+import { Icon } from "./icon";
+import { chevronDownIcon } from "./icons";
+
 type FieldProps = {
   label: string;
   value: string;
@@ -107,17 +110,20 @@ export function SelectField({ label, hint, error, value, onChange, options }: Se
       hint={hint}
       error={error}
       renderControl={(attributes) => (
-        <select
-          {...attributes}
-          value={value}
-          onChange={(event) => onChange(event.currentTarget.value)}
-        >
-          {options.map((option) => (
-            <option key={option.value} value={option.value}>
-              {option.label}
-            </option>
-          ))}
-        </select>
+        <div className="field-select">
+          <select
+            {...attributes}
+            value={value}
+            onChange={(event) => onChange(event.currentTarget.value)}
+          >
+            {options.map((option) => (
+              <option key={option.value} value={option.value}>
+                {option.label}
+              </option>
+            ))}
+          </select>
+          <Icon path={chevronDownIcon} />
+        </div>
       )}
     />
   );

@@ -5,7 +5,7 @@ import { Notice } from "../shared/notice";
 import { Page, PageContent } from "../shared/page";
 import { Skeleton } from "../shared/skeleton";
 import { type Booking, type FleetItem, releaseBooking, type WidgetConfig } from "./api";
-import { type Draft, EMPTY_DRAFT } from "./draft";
+import { type Draft, EMPTY_DRAFT, reconcileDraft } from "./draft";
 import { sendToHost } from "./embedding";
 import { LoadError } from "./parts/load-error";
 import { ConfirmationStep } from "./steps/confirmation-step";
@@ -28,7 +28,7 @@ const STEPS = {
 
 const RELEASED_MESSAGE =
   "Your time is no longer held. Pick a time to book again. We kept your details.";
-const UNAVAILABLE_MESSAGE = "A craft you chose is no longer available. Please choose again.";
+const UNAVAILABLE_MESSAGE = "Something you chose is no longer available. Please choose again.";
 const WITHOUT_BOOKING = { bookingToken: undefined, submission: undefined };
 
 function getStep(draft: Draft, booking: Booking | undefined): keyof typeof STEPS {
@@ -57,19 +57,7 @@ export function BookingFlow({ config, fleetItems, reloadCatalog }: BookingFlowPr
     handleRelease,
   );
 
-  // A stored draft may name fleet items, dates or delivery that are no longer offered.
-  const selectedItems = storedDraft.fleetItemIds.flatMap((id) =>
-    fleetItems.filter((item) => item.id === id),
-  );
-  const draft = {
-    ...storedDraft,
-    fleetItemIds: selectedItems.map((item) => item.id),
-    date:
-      storedDraft.date && storedDraft.date >= config.today
-        ? storedDraft.date
-        : config.firstBookableDate,
-    delivery: config.deliveryZones.length > 0 ? storedDraft.delivery : EMPTY_DRAFT.delivery,
-  };
+  const { draft, selectedItems } = reconcileDraft(storedDraft, config, fleetItems);
   const step = getStep(draft, booking);
 
   useEffect(() => sendToHost({ type: "slipway:scroll-to-top" }), [step]);
@@ -109,7 +97,7 @@ export function BookingFlow({ config, fleetItems, reloadCatalog }: BookingFlowPr
     updateDraft,
     goToStep,
     notice,
-    onFleetChange() {
+    onCatalogChange() {
       reloadCatalog();
       goToStep("fleet");
       setMessage(UNAVAILABLE_MESSAGE);

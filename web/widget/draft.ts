@@ -37,6 +37,34 @@ export const EMPTY_DRAFT: Draft = {
   contact: { name: "", phone: "", email: "" },
 };
 
+/** Drops the fleet items, date and zone of a stored `draft` that are no longer offered. */
+export function reconcileDraft<Item extends { id: string }>(
+  draft: Draft,
+  config: Pick<Schemas["WidgetConfig"], "today" | "firstBookableDate" | "deliveryZones">,
+  fleetItems: Item[],
+): { draft: Draft & { date: string }; selectedItems: Item[] } {
+  const { today, firstBookableDate, deliveryZones } = config;
+  const selectedItems = draft.fleetItemIds.flatMap((id) =>
+    fleetItems.filter((item) => item.id === id),
+  );
+  const zone = deliveryZones.find(
+    ({ id, hasPostcodes }) => id === draft.delivery.zoneId && !hasPostcodes,
+  );
+  return {
+    selectedItems,
+    draft: {
+      ...draft,
+      fleetItemIds: selectedItems.map((item) => item.id),
+      date: draft.date && draft.date >= today ? draft.date : firstBookableDate,
+      delivery: {
+        ...draft.delivery,
+        isEnabled: draft.delivery.isEnabled && deliveryZones.length > 0,
+        zoneId: zone?.id ?? "",
+      },
+    },
+  };
+}
+
 export function sumCapacity(fleetItems: { capacity: number }[]): number {
   return fleetItems.reduce((total, item) => total + item.capacity, 0);
 }

@@ -13,6 +13,3 @@ export const TYPE_LABELS: Record<FleetItem["type"], { singular: string; plural: 
 export function describeFleetItem({ type, capacity }: FleetItem): string {
   return `${TYPE_LABELS[type].singular} · ${capacity > 1 ? "up to " : ""}${formatCount(capacity, "rider")}`;
 }
-
-/** The server's error codes for a fleet item that was hidden, retired or deleted meanwhile. */
-export const FLEET_ERROR_CODES = ["not_found", "fleet_item_unavailable"];

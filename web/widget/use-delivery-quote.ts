@@ -4,10 +4,10 @@ import { describeError, hasErrorCode } from "../shared/api";
 import { useQuery } from "../shared/use-query";
 import { getQuote } from "./api";
 import { buildQuoteRequest, type Draft } from "./draft";
+import { OUTSIDE_AREA_MESSAGE } from "./errors";
 import type { DeliveryErrors } from "./parts/delivery-fields";
 
 const OUTSIDE_AREA_CODE = "outside_delivery_area";
-const OUTSIDE_AREA_MESSAGE = "Outside delivery area";
 
 /** The live quote of `draft`, and the errors of its delivery fields. */
 export function useDeliveryQuote(draft: Draft, isEnabled: boolean) {

@@ -7,6 +7,7 @@ from uuid import UUID
 from slipway.bookings.details import read_booking_detail
 from slipway.core.context import BusinessContext
 from slipway.core.tokens import issue_token, read_token_subject
+from slipway.waivers.links import build_waiver_url
 from slipway.widget.models import OnlineBooking
 from slipway.widget.responses import OnlineBookingDetail, WidgetQuoteLine
 
@@ -34,6 +35,7 @@ async def read_online_booking_detail(
             status, expires_in_seconds = "cancelled", None
 
     token_lifetime = booking.ends_at + TOKEN_LIFETIME_AFTER_RENTAL - context.now
+    is_signable = status in ("confirmed", "checked_out")
     deposit_amount = min(online_booking.deposit_amount, booking.total)
     return OnlineBookingDetail(
         id=booking.id,
@@ -56,5 +58,5 @@ async def read_online_booking_detail(
         balance=booking.balance,
         expires_in_seconds=expires_in_seconds,
         is_payment_processing=is_processing,
-        waiver_url=None,
+        waiver_url=build_waiver_url(context, booking.id) if is_signable else None,
     )

@@ -107,4 +107,3 @@ class WidgetSetup(ApiModel):
     booking_url: str
     embed_code: str
     listed_fleet_item_count: int
-    accepts_cards: bool

@@ -30,5 +30,4 @@ async def get_widget_setup(context: StaffContext) -> WidgetSetup:
         booking_url=f"{public_url}/book/{widget_key}",
         embed_code=f'<script src="{script_url}" data-widget-key="{widget_key}" async></script>',
         listed_fleet_item_count=len(await list_widget_items(context)),
-        accepts_cards=context.card_gateway is not None,
     )

@@ -132,6 +132,20 @@
   font-weight: 600;
 }
 
+.chip:has(.chip-detail) {
+  flex-direction: column;
+  min-height: 52px;
+  padding-inline: 4px;
+  border-radius: var(--input-radius);
+  line-height: 1.25;
+  text-align: center;
+}
+
+.chip-detail {
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
 .chip.is-selected {
   border-color: var(--primary);
   background: var(--primary);

@@ -19,6 +19,28 @@
   background: var(--surface);
 }
 
+.field-select {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  place-items: center end;
+}
+
+.field-select > * {
+  grid-area: 1 / 1;
+}
+
+.field-select select {
+  padding-right: 40px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.field-select .icon {
+  margin-right: 12px;
+  color: var(--muted);
+  pointer-events: none;
+}
+
 .field-input::placeholder {
   color: var(--muted);
 }

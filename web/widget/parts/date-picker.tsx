@@ -17,10 +17,12 @@ import {
 
 type DatePickerProps = { config: WidgetConfig; value: string; onChange: (date: string) => void };
 
+const TWO_COLUMN_QUERY = "(min-width: 720px)";
+
 /** A strip of seven days that expands to a month. */
 export function DatePicker({ config, value, onChange }: DatePickerProps) {
   const { today, lastBookableDate, closedDates, closedWeekdays } = config;
-  const [isMonthView, setIsMonthView] = useState(false);
+  const [isMonthView, setIsMonthView] = useState(() => matchMedia(TWO_COLUMN_QUERY).matches);
   // Paging applies only to the `value` for which it was done, so a new value comes into view.
   const [paging, setPaging] = useState({ value, date: value });
   const visibleDate = paging.value === value ? paging.date : value;

@@ -1,8 +1,8 @@
-import { describeError } from "../../shared/api";
 import { Button } from "../../shared/button";
 import { offlineIcon } from "../../shared/icons";
 import { MessageState } from "../../shared/message-state";
 import { Notice } from "../../shared/notice";
+import { describeWidgetError } from "../errors";
 
 type LoadErrorProps = { error: unknown; onRetry: () => void };
 
@@ -13,7 +13,7 @@ export function LoadError({ error, onRetry }: LoadErrorProps) {
       icon={offlineIcon}
       tone="error"
       title="This didn’t load"
-      message={describeError(error)}
+      message={describeWidgetError(error)}
     >
       <Button variant="secondary" onClick={onRetry}>
         Try again
@@ -26,7 +26,7 @@ export function LoadError({ error, onRetry }: LoadErrorProps) {
 export function InlineLoadError({ error, onRetry }: LoadErrorProps) {
   return (
     <Notice tone="error">
-      {describeError(error)}
+      {describeWidgetError(error)}
       <Button variant="link" onClick={onRetry}>
         Try again
       </Button>

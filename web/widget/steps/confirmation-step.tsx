@@ -26,21 +26,20 @@ export function ConfirmationStep({ config, booking, contact, onRestart }: Confir
         title="You’re booked"
         message={`Booking #${booking.number}. Your ${hasPaid ? "receipt" : "confirmation"} and waiver link are on their way to ${contact.email.trim()}.`}
       />
-      <div className="columns">
-        <div className="stack">
-          {booking.waiverUrl && (
-            <Card title="Save time at the dock">
-              <p className="muted terms">
-                {booking.riderCount > 1
-                  ? "Every rider signs a waiver before going out. One link works for your whole party."
-                  : "You need a signed waiver before going out. Have your photo ID ready."}
-              </p>
-              <LinkButton href={booking.waiverUrl} icon={signatureIcon}>
-                Sign the waiver
-              </LinkButton>
-            </Card>
-          )}
-        </div>
+      <div className="stack narrow-column">
+        {" "}
+        {booking.waiverUrl && (
+          <Card title="Save time at the dock">
+            <p className="muted terms">
+              {booking.riderCount > 1
+                ? "Every rider signs a waiver before going out. One link works for your whole party."
+                : "You need a signed waiver before going out. Have your photo ID ready."}
+            </p>
+            <LinkButton href={booking.waiverUrl} icon={signatureIcon}>
+              Sign the waiver
+            </LinkButton>
+          </Card>
+        )}
         <PriceSummary config={config} quote={booking} rental={booking}>
           {hasPaid && <AmountRow label="Paid" amount={booking.paidAmount} currency={currency} />}
           {Number(booking.balance) > 0 && (

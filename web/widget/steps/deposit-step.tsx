@@ -1,10 +1,10 @@
 import type { ComponentChildren } from "preact";
 import { useState } from "preact/hooks";
 
-import { describeError, hasErrorCode } from "../../shared/api";
+import { hasErrorCode } from "../../shared/api";
 import { Button } from "../../shared/button";
 import { Card } from "../../shared/card";
-import { type CardErrors, EMPTY_CARD, parseCard } from "../../shared/card-entry";
+import { type CardErrors, EMPTY_CARD, parseCard } from "../../../lib/card-entry";
 import { describeDecline, describeRejectedCardFields } from "../../shared/card-errors";
 import { CardFields } from "../../shared/card-fields";
 import { formatMoney } from "../../shared/format";
@@ -14,6 +14,7 @@ import { PageForm } from "../../shared/page";
 import { SubmitError } from "../../shared/submit-error";
 import { type Booking, payDeposit, type WidgetConfig } from "../api";
 import type { Contact } from "../draft";
+import { describeWidgetError } from "../errors";
 import { CancellationTerms } from "../parts/cancellation-terms";
 import { HoldCountdown } from "../parts/hold-countdown";
 import { DueRows, PriceSummary } from "../parts/price-summary";
@@ -47,7 +48,7 @@ export function DepositStep({
       return setSubmitError(`${describeDecline(error)} You haven’t been charged.`);
     // The booking may have been released, or charged although the response was lost.
     await refresh();
-    setSubmitError(describeError(error));
+    setSubmitError(describeWidgetError(error));
   }
 
   async function handleSubmit() {

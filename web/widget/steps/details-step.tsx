@@ -1,11 +1,6 @@
 import { useState } from "preact/hooks";
 
-import {
-  createIdempotencyKey,
-  describeError,
-  getRejectedPaths,
-  hasErrorCode,
-} from "../../shared/api";
+import { createIdempotencyKey, getRejectedPaths, hasErrorCode } from "../../shared/api";
 import { Button } from "../../shared/button";
 import { PageForm } from "../../shared/page";
 import { Skeleton } from "../../shared/skeleton";
@@ -18,7 +13,7 @@ import {
   findMissingContactFields,
 } from "../contact";
 import { buildBookingRequest, buildQuoteRequest, getRiderCount } from "../draft";
-import { FLEET_ERROR_CODES } from "../labels";
+import { describeWidgetError, isCatalogError, isSlotError, useCatalogError } from "../errors";
 import { ActionTotal } from "../parts/action-total";
 import { CancellationTerms } from "../parts/cancellation-terms";
 import { ContactFields } from "../parts/contact-fields";
@@ -27,27 +22,13 @@ import { NearestTimes } from "../parts/nearest-times";
 import { DueRows, PriceSummary } from "../parts/price-summary";
 import type { StepProps } from "./step-props";
 
-const SLOT_ERROR_CODES = [
-  "booking_conflict",
-  "notice_too_short",
-  "outside_business_hours",
-  "too_far_ahead",
-];
-
-const ERROR_MESSAGES = {
-  price_changed: "The price has just changed. Check the new total and try again.",
-  outside_delivery_area: "Outside delivery area. Go back and change the delivery.",
-  too_many_unpaid_bookings:
-    "You already have several unpaid bookings with us. Please contact us to book another.",
-};
-
 export function DetailsStep({
   config,
   selectedItems,
   draft,
   updateDraft,
   goToStep,
-  onFleetChange,
+  onCatalogChange,
   onBook,
 }: StepProps & { onBook: (booking: Booking) => void }) {
   const [contactErrors, setContactErrors] = useState<ContactErrors>({});
@@ -57,6 +38,7 @@ export function DetailsStep({
 
   const quoteRequest = buildQuoteRequest(draft);
   const quote = useQuery(JSON.stringify(quoteRequest), () => getQuote(quoteRequest));
+  useCatalogError(quote.error, onCatalogChange);
   const { startsAt = "", durationMinutes, contact } = draft;
   const endsAt = new Date(Date.parse(startsAt) + durationMinutes * 60_000).toISOString();
   const riderCount = getRiderCount(draft, selectedItems);
@@ -64,10 +46,10 @@ export function DetailsStep({
   function handleError(error: unknown) {
     const rejectedFields = describeRejectedContactFields(getRejectedPaths(error));
     if (Object.keys(rejectedFields).length > 0) return setContactErrors(rejectedFields);
-    if (hasErrorCode(error, ...SLOT_ERROR_CODES)) return setUnavailableStartsAt(startsAt);
-    if (hasErrorCode(error, ...FLEET_ERROR_CODES)) return onFleetChange();
+    if (isSlotError(error)) return setUnavailableStartsAt(startsAt);
+    if (isCatalogError(error)) return onCatalogChange();
     if (hasErrorCode(error, "price_changed")) quote.refetch();
-    setSubmitError(describeError(error, ERROR_MESSAGES));
+    setSubmitError(describeWidgetError(error));
   }
 
   async function handleSubmit() {

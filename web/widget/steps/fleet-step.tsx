@@ -71,6 +71,7 @@ export function FleetStep({
       {types.length > 1 && (
         <ChipGroup
           label="Type of craft"
+          className="type-filter"
           value={typeFilter}
           onChange={setTypeFilter}
           options={[

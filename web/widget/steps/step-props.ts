@@ -12,6 +12,6 @@ export type StepProps = {
   goToStep: (step: Draft["step"], changes?: Partial<Draft>) => void;
   /** Says why the customer was sent to this step. */
   notice: ComponentChildren;
-  /** Call when the server no longer offers one of `selectedItems`. */
-  onFleetChange: () => void;
+  /** Call when the server no longer offers something that the draft names. */
+  onCatalogChange: () => void;
 };

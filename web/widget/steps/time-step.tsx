@@ -1,6 +1,5 @@
-import { useEffect, useState } from "preact/hooks";
+import { useState } from "preact/hooks";
 
-import { hasErrorCode } from "../../shared/api";
 import { Button } from "../../shared/button";
 import { Card } from "../../shared/card";
 import { ChipGroup } from "../../shared/chip-group";
@@ -18,7 +17,7 @@ import { Stepper } from "../../shared/stepper";
 import { useQuery } from "../../shared/use-query";
 import { listDurations, listSlots } from "../api";
 import { getRiderCount, sumCapacity } from "../draft";
-import { FLEET_ERROR_CODES } from "../labels";
+import { useCatalogError } from "../errors";
 import { ActionTotal } from "../parts/action-total";
 import { Alternatives } from "../parts/alternatives";
 import { DatePicker } from "../parts/date-picker";
@@ -36,7 +35,7 @@ export function TimeStep({
   updateDraft,
   goToStep,
   notice,
-  onFleetChange,
+  onCatalogChange,
 }: StepProps) {
   const { fleetItemIds, date } = draft;
   const [isTimeMissing, setIsTimeMissing] = useState(false);
@@ -53,10 +52,7 @@ export function TimeStep({
   const delivery = useDeliveryQuote({ ...draft, durationMinutes }, duration !== undefined);
 
   const failedQuery = [durations, slots].find((query) => query.error);
-  const hasFleetChanged = hasErrorCode(failedQuery?.error, ...FLEET_ERROR_CODES);
-  useEffect(() => {
-    if (hasFleetChanged) onFleetChange();
-  }, [hasFleetChanged, onFleetChange]);
+  useCatalogError(failedQuery?.error, onCatalogChange);
 
   async function handleSubmit() {
     setIsTimeMissing(!startsAt);
@@ -110,15 +106,17 @@ export function TimeStep({
       <div className="columns">
         <div className="stack">
           <SelectedItems fleetItems={selectedItems} onChange={() => goToStep("fleet")} />
-          {durations.isLoading && <Skeleton heights={[44]} />}
+          {durations.isLoading && <Skeleton heights={[52]} />}
           {durations.data && (
             <ChipGroup
               label="Duration"
+              className="duration-grid"
               value={durationMinutes}
               onChange={(value) => updateDraft({ durationMinutes: value })}
               options={durations.data.map((option) => ({
                 value: option.durationMinutes,
-                label: `${formatDuration(option.durationMinutes)} · ${formatMoney(option.price, config.currency, true)}`,
+                label: formatDuration(option.durationMinutes),
+                detail: formatMoney(option.price, config.currency, true),
               }))}
             />
           )}

@@ -40,6 +40,23 @@
   color: var(--on-primary);
 }
 
+.type-filter {
+  flex-wrap: nowrap;
+  margin: -4px calc(-1 * var(--gutter));
+  padding: 4px var(--gutter);
+  overflow-x: auto;
+  scrollbar-width: none;
+}
+
+.type-filter .chip {
+  flex: none;
+}
+
+.duration-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr));
+}
+
 .slot-grid {
   display: grid;
   grid-template-columns: repeat(3, 1fr);

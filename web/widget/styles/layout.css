@@ -4,6 +4,11 @@
   gap: 12px;
 }
 
+.narrow-column {
+  align-self: center;
+  width: min(100%, 480px);
+}
+
 .text-lines {
   display: flex;
   flex-direction: column;
