@@ -80,8 +80,13 @@ export function OnlineBookingScreen({ navigation }: ScreenProps<"OnlineBooking">
         />
       </ListGroup>
 
-      <SectionTitle title="Cancellation terms" />
-      <Card onPress={editRules} label={editRules && "Edit cancellation terms"}>
+      <SectionTitle
+        title="Cancellation terms"
+        action={
+          editRules && { label: business.cancellationTerms ? "Change" : "Add", onPress: editRules }
+        }
+      />
+      <Card>
         <Text color="muted">
           {business.cancellationTerms || "None yet. Customers see your terms before they pay."}
         </Text>
