@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   queryOptions,
   skipToken,
   useMutation,
@@ -13,6 +14,8 @@ import type { BookingCreate, BookingDetail, BookingUpdate, QuoteRequest } from "
 import { getBookingDetailKey, invalidateBookingViews, storeBooking } from "@/lib/booking-cache";
 
 import { useIdempotentRequest } from "./use-idempotent-request";
+
+const SEARCH_GC_TIME_MS = 60_000;
 
 /** Bookings that touch the inclusive business dates. A range with today adds all that are out. */
 export function getBookingListQueryOptions(startDate: string, endDate: string) {
@@ -45,6 +48,19 @@ export function useFlaggedBookingsQuery() {
   return useQuery({
     queryKey: ["bookings", "flagged"],
     queryFn: ({ signal }) => unwrapResponse(api.GET("/flagged-bookings", { signal })),
+  });
+}
+
+export function useBookingSearchQuery(search: string) {
+  return useQuery({
+    queryKey: ["bookings", "search", search],
+    queryFn: search
+      ? ({ signal }) =>
+          unwrapResponse(api.GET("/bookings/search", { params: { query: { search } }, signal }))
+      : skipToken,
+    placeholderData: search ? keepPreviousData : undefined,
+    gcTime: SEARCH_GC_TIME_MS,
+    meta: { isPersisted: false },
   });
 }
 

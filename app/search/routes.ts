@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { BookingSearchScreen } from "./booking-search-screen";
+
+export const routes: FeatureRoutes = { screens: { BookingSearch: BookingSearchScreen } };

@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { TodayScreen } from "./today-screen";
+
+export const routes: FeatureRoutes = { tabs: { Today: TodayScreen } };
