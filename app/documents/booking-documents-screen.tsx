@@ -5,10 +5,8 @@ import {
   ActionBar,
   Button,
   Column,
-  ListGroup,
   QueryState,
   Screen,
-  SectionTitle,
   SegmentedControl,
   Skeleton,
   StackHeader,
@@ -16,10 +14,8 @@ import {
 import { radii } from "@/constants/theme";
 import { useBookingQuery } from "@/hooks/use-bookings";
 import { useBookingDocumentsQuery, type DocumentKind } from "@/hooks/use-documents";
-import type { BookingDetail } from "@/lib/api/schema";
 
 import { InvoiceSection } from "./invoice-section";
-import { MessageRow } from "./message-row";
 import { ReceiptSection } from "./receipt-section";
 
 const KIND_OPTIONS: { value: DocumentKind; label: string }[] = [
@@ -57,38 +53,22 @@ export function BookingDocumentsScreen({ route, navigation }: ScreenProps<"Booki
 
   return (
     <Screen
+      // Each document starts scrolled to its top.
+      key={kind}
       header={header}
       footer={footer}
       onRefresh={() => Promise.all([documentsQuery.refetch(), bookingQuery.refetch()])}
     >
       <QueryState query={documentsQuery} skeleton={<DocumentSkeleton />}>
-        {(documents) => (
-          <>
-            {kind === "invoice" ? (
-              <InvoiceSection bookingId={bookingId} documents={documents} />
-            ) : (
-              <ReceiptSection bookingId={bookingId} receipt={documents.receipt} />
-            )}
-            {bookingQuery.data && <DocumentEmails booking={bookingQuery.data} kind={kind} />}
-          </>
-        )}
+        {(documents) =>
+          kind === "invoice" ? (
+            <InvoiceSection bookingId={bookingId} documents={documents} />
+          ) : (
+            <ReceiptSection bookingId={bookingId} receipt={documents.receipt} />
+          )
+        }
       </QueryState>
     </Screen>
-  );
-}
-
-function DocumentEmails({ booking, kind }: { booking: BookingDetail; kind: DocumentKind }) {
-  const messages = booking.messages.filter((message) => message.kind === kind).reverse();
-  if (messages.length === 0) return null;
-  return (
-    <>
-      <SectionTitle title="Emails" />
-      <ListGroup>
-        {messages.map((message) => (
-          <MessageRow key={message.id} booking={booking} message={message} />
-        ))}
-      </ListGroup>
-    </>
   );
 }
 

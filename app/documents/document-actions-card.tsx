@@ -27,15 +27,15 @@ export function DocumentActionsCard({
   const { pendingAction, runAction } = usePdfActions();
   return (
     <HeaderCard>
-      <Row gap="md">
-        <Column flex>
+      <Column>
+        <Row justify="space-between" gap="xs" wrap>
           <Text variant="title">{title}</Text>
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        </Column>
-        <PaymentBadge statement={statement} />
-      </Row>
+          <PaymentBadge statement={statement} />
+        </Row>
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      </Column>
       <Row>
         {ACTIONS.map(({ action, label, icon }) => (
           <Button

@@ -6,9 +6,11 @@ import { useReplaceInvoiceMutation } from "@/hooks/use-documents";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useBusiness, useIsOwner } from "@/hooks/use-session";
 import type { BookingDocuments, EarlierInvoice } from "@/lib/api/schema";
+import { getAmountSign } from "@/lib/money";
 
 import { DocumentActionsCard } from "./document-actions-card";
 import { DocumentPreviewCard } from "./document-preview-card";
+import { LatestEmailCard } from "./latest-email-card";
 import { getStoredLogo } from "./logo-tile";
 import { usePdfActions } from "./use-pdf-actions";
 
@@ -21,20 +23,19 @@ export function InvoiceSection({ bookingId, documents }: InvoiceSectionProps) {
   const navigation = useNavigation();
   const business = useBusiness();
   const isOwner = useIsOwner();
-  const { formatDate } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { seller, statement, invoiceNumber, replacedNumber, hasOutdatedDetails } =
     documents.invoice;
-  const replacementNote = replacedNumber ? ` · Replaces ${replacedNumber}` : "";
+  const isOwed = getAmountSign(statement.balance) > 0;
+  const references = invoiceNumber
+    ? [invoiceNumber, replacedNumber && `Replaces ${replacedNumber}`]
+    : ["Issued when you open or send it"];
 
   return (
     <>
       <DocumentActionsCard
-        title={invoiceNumber ?? "New invoice"}
-        subtitle={
-          invoiceNumber
-            ? `Issued ${formatDate(statement.issuedAt, "short")}${replacementNote}`
-            : "Numbered when you open or send it"
-        }
+        title={isOwed ? `${formatMoney(statement.balance)} due` : "Nothing due"}
+        subtitle={references.filter(Boolean).join(" · ")}
         statement={statement}
         source={{ kind: "invoice", id: bookingId }}
       />
@@ -58,6 +59,7 @@ export function InvoiceSection({ bookingId, documents }: InvoiceSectionProps) {
           }}
         />
       )}
+      <LatestEmailCard bookingId={bookingId} kind="invoice" />
       <DocumentPreviewCard
         title="Invoice"
         reference={invoiceNumber ?? "Not issued"}

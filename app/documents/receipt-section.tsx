@@ -7,6 +7,7 @@ import type { DocumentPreview } from "@/lib/api/schema";
 
 import { DocumentActionsCard } from "./document-actions-card";
 import { DocumentPreviewCard } from "./document-preview-card";
+import { LatestEmailCard } from "./latest-email-card";
 import { getStoredLogo } from "./logo-tile";
 
 interface ReceiptSectionProps {
@@ -41,6 +42,7 @@ export function ReceiptSection({ bookingId, receipt }: ReceiptSectionProps) {
         statement={statement}
         source={{ kind: "receipt", id: bookingId }}
       />
+      <LatestEmailCard bookingId={bookingId} kind="receipt" />
       <DocumentPreviewCard
         title="Receipt"
         reference={`#${statement.bookingNumber}`}

@@ -1,9 +1,10 @@
 import asyncio
+import re
 import smtplib
 import ssl
 from contextlib import closing, suppress
 from email import policy
-from email.headerregistry import Address
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from pathlib import Path
@@ -19,6 +20,7 @@ from slipway.adapters.mail import Email
 DEFAULT_SENDER_NAME = "Slipway"
 DEFAULT_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 AUTHENTICATION_REQUIRED_CODE = 530
+PLAIN_HEADER_TEXT = re.compile(r"[A-Za-z0-9 #&'!-]*")
 
 
 class SmtpSettings(BaseSettings):
@@ -44,8 +46,16 @@ class SmtpSettings(BaseSettings):
         return self
 
 
-def _collapse_whitespace(header_value: str) -> str:
-    return " ".join(header_value.split())
+def _encode_header_text(text: str) -> str:
+    """Return `text` as it is if it is plain words, and otherwise as RFC 2047 encoded words.
+
+    `EmailMessage` would decode any encoded word inside users' text, line breaks included, and
+    drops the quotes of a long display name when it folds one, which splits it at its commas.
+    """
+    text = " ".join(text.split())
+    if PLAIN_HEADER_TEXT.fullmatch(text):
+        return text
+    return Header(text, "utf-8").encode(maxlinelen=64)
 
 
 def _encode_address(address: str) -> str:
@@ -57,13 +67,13 @@ def _encode_address(address: str) -> str:
 
 def build_mime_message(email: Email, sender_address: str) -> EmailMessage:
     # 7-bit transfer encodings pass through relays that lack 8BITMIME.
-    message = EmailMessage(policy.SMTP.clone(cte_type="7bit"))
-    sender_name = _collapse_whitespace(email.sender_name or DEFAULT_SENDER_NAME)
-    message["From"] = Address(sender_name, addr_spec=sender_address)
+    message = EmailMessage(policy.SMTP.clone(cte_type="7bit", refold_source="none"))
+    sender_name = _encode_header_text(email.sender_name or DEFAULT_SENDER_NAME)
+    message.set_raw("From", f"{sender_name} <{sender_address}>")
     message["To"] = _encode_address(email.recipient)
     if email.reply_to:
         message["Reply-To"] = _encode_address(email.reply_to)
-    message["Subject"] = _collapse_whitespace(email.subject)
+    message.set_raw("Subject", _encode_header_text(email.subject))
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
@@ -107,7 +117,7 @@ class SmtpMailSender:
         with closing(self._open_connection()) as connection:
             self._start_session(connection)
             try:
-                connection.send_message(message)
+                connection.send_message(message, from_addr=self._settings.sender_address)
             except smtplib.SMTPRecipientsRefused as error:
                 _raise_if_permanent(*next(iter(error.recipients.values())))
                 raise

@@ -97,6 +97,11 @@ class RegionalFormatter:
         pattern = locale.datetime_skeletons["MMMMd"].pattern
         return dates.format_date(self._get_local_date(value), pattern, locale=locale)
 
+    def format_nearby_date(self, value: date, reference: date) -> str:
+        """`June 12`, with the year only if it is not that of `reference`."""
+        is_same_year = self._get_local_date(value).year == self._get_local_date(reference).year
+        return self.format_month_day(value) if is_same_year else self.format_date(value)
+
     def format_weekday_date(self, value: date) -> str:
         """`Saturday, June 12`"""
         weekday = dates.format_date(self._get_local_date(value), "EEEE", locale="en")

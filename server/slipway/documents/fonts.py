@@ -24,9 +24,9 @@ FALLBACK_FONT_NAMES = (
     "NotoSansTamil-Regular",
     "NotoSansArmenian-Regular",
     "NotoSansGeorgian-Regular",
+    "NotoEmoji-Regular",
     "NotoSansKR-Regular",
     "NotoSansSC-Regular",
-    "NotoEmoji-Regular",
 )
 
 

@@ -26,6 +26,8 @@ def build_table(
         rows,
         colWidths=column_widths,
         repeatRows=header_row_count,
+        # Only a row that cannot move to the next page whole is split.
+        splitInRow=1,
         style=[
             # Otherwise the table references Helvetica, which is not embedded.
             ("FONTNAME", (0, 0), (-1, -1), load_font("Inter-Regular").fontName),

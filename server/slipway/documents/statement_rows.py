@@ -22,15 +22,22 @@ def list_charge_totals(charges: Charges, formatter: RegionalFormatter) -> list[A
     return rows
 
 
-def describe_charge_item(item: ChargeItem, formatter: RegionalFormatter) -> str | None:
+def describe_charge_item(
+    item: ChargeItem, statement: Statement, formatter: RegionalFormatter
+) -> str | None:
     if item.starts_at and item.ends_at:
-        return formatter.format_date_time_range(item.starts_at, item.ends_at)
+        day = formatter.format_nearby_date(item.starts_at, statement.issued_at)
+        return f"{day}, {formatter.format_time_range(item.starts_at, item.ends_at)}"
     return item.detail
 
 
 def list_ledger_rows(statement: Statement, formatter: RegionalFormatter) -> list[AmountRow]:
     """Return each payment and refund as its effect on the balance."""
+    issued_at = statement.issued_at
     return [
-        (f"{entry.label}, {formatter.format_month_day(entry.occurred_at)}", -entry.amount)
+        (
+            f"{entry.label}, {formatter.format_nearby_date(entry.occurred_at, issued_at)}",
+            -entry.amount,
+        )
         for entry in statement.ledger_entries
     ]

@@ -22,7 +22,7 @@ from slipway.documents.theme import BODY, BODY_STRONG, CAPTION, HEADLINE, TextSt
 COLUMN_GAP = 14
 HEADLINE_WIDTH = 160
 AMOUNT_WIDTH = 100
-MIDDLE_COLUMN_WIDTH = 104
+MIDDLE_COLUMN_WIDTH = 112
 TOTALS_WIDTH = 260
 HIGHLIGHT_OVERHANG = 10
 
@@ -145,7 +145,7 @@ class StatementSections:
         duration = ""
         if item.starts_at and item.ends_at:
             duration = format_duration(round((item.ends_at - item.starts_at).total_seconds() / 60))
-        detail = describe_charge_item(item, self._formatter)
+        detail = describe_charge_item(item, self._statement, self._formatter)
         return self._build_row(item.title, detail, duration, item.amount)
 
     def _build_ledger_row(self, entry: LedgerEntry) -> list[Cell]:

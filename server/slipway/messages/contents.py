@@ -137,7 +137,7 @@ class BookingEmailWriter:
             DetailRow(
                 item.title,
                 self.formatter.format_money(item.amount),
-                caption=describe_charge_item(item, self.formatter),
+                caption=describe_charge_item(item, self.statement, self.formatter),
             )
             for item in self.statement.charges.items
         ]

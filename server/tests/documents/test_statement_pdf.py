@@ -5,6 +5,7 @@ from decimal import Decimal
 from io import BytesIO
 
 import pytest
+from hypothesis import given, settings, strategies
 from PIL import Image
 
 from slipway.core.formatting import RegionalFormatter
@@ -206,3 +207,43 @@ def test_concurrent_renders_keep_their_own_text():
         )
 
     assert all(name in extract_pdf_text(pdf) for name, pdf in zip(names, contents, strict=True))
+
+
+def test_dates_outside_the_issue_year_name_their_year():
+    text = extract_pdf_text(render_test_invoice(issued_at=STARTS_AT + timedelta(days=365)))
+
+    assert "June 12, 2027, 11:00 AM – 1:00 PM" in text
+    assert "Cash, June 12, 2027" in text
+
+
+def render_with_text_in_every_field(render, name, short_text, footer):
+    letterhead = replace(LETTERHEAD, name=name, address=short_text, tax_id=short_text)
+    item = ChargeItem(title=name, detail=short_text, amount=Decimal(999_999_999))
+    entry = LedgerEntry(label="Cash", occurred_at=STARTS_AT, amount=1, reference=short_text)
+    return render(
+        letterhead,
+        customer=BilledCustomer(name=name, email="e" * 64 + "@" + "example." * 20 + "com"),
+        charges=STATEMENT.charges.model_copy(update={"items": (item,)}),
+        ledger_entries=(entry,),
+        footer=footer,
+    )
+
+
+@pytest.mark.parametrize("render", [render_test_invoice, render_test_receipt])
+@pytest.mark.parametrize("unit", ["W", "测", "🌊", "x\n", "﷽"])
+def test_fields_at_their_maximum_length_render(render, unit):
+    name, short_text, footer = ((unit * length)[:length] for length in (100, 200, 500))
+
+    content = render_with_text_in_every_field(render, " ".join(name.split()), short_text, footer)
+
+    assert "Total $132.00" in extract_pdf_text(content)
+
+
+@settings(max_examples=40)
+@given(text=strategies.text(max_size=100))
+def test_arbitrary_text_renders(text):
+    content = render_with_text_in_every_field(
+        render_test_receipt, " ".join(text.split()), text, text
+    )
+
+    assert "Total $132.00" in extract_pdf_text(content)

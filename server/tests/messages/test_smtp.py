@@ -151,3 +151,23 @@ def test_settings_refuse_a_password_without_encryption():
         SmtpSettings(host="h", sender_address="a@example.com", security="none", **CREDENTIALS)
 
     assert "correct" not in str(error.value)
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Sun, Sea and Sand Watersports of Key Biscayne, Miami Beach and Fort Lauderdale, Inc.",
+        "Водный спорт, катера и каяки <Сочи>, прокат на весь день и на каждый час",
+        "=?utf-8?q?Boats=0ABcc=3A_other=40example=2Ecom?=",
+    ],
+)
+async def test_any_business_name_stays_one_sender_and_one_subject(name):
+    async with run_smtp_server() as inbox:
+        await inbox.create_sender().send_email(replace(EMAIL, sender_name=name, subject=name))
+
+    [message] = inbox.messages
+    [sender] = message["From"].addresses
+    assert sender.addr_spec == "mail@example.com"
+    # Python's parser adds a space between the encoded words of a display name.
+    assert sender.display_name.replace(" ", "") == name.replace(" ", "")
+    assert (message["Subject"], message["Bcc"]) == (name, None)

@@ -34,7 +34,7 @@
   <tr><td class="header gutter" style="padding:22px 32px;background:#1A3C5E;border-bottom:4px solid #E2B94B;border-radius:16px 16px 0 0;">
     <table role="presentation" cellpadding="0" cellspacing="0"><tr>
       {% if brand.logo_url %}
-      <td style="padding-right:14px;"><img src="{{ brand.logo_url }}" alt="" height="36" style="display:block;height:36px;max-width:110px;object-fit:contain;padding:5px;background:#FFFFFF;border-radius:10px;"></td>
+      <td style="padding-right:14px;"><img src="{{ brand.logo_url }}" alt="" height="36" style="display:block;width:auto;height:auto;max-height:36px;max-width:110px;padding:5px;background:#FFFFFF;border-radius:10px;"></td>
       {% endif %}
       <td style="{{ font }}font-size:19px;line-height:24px;font-weight:700;color:#FFFFFF;">{{ brand.name }}</td>
     </tr></table>
