@@ -9,6 +9,7 @@ class WaiverSummary(ApiModel):
     """A waiver in a booking's detail. Each field is read from the column of the same name."""
 
     id: UUID
+    rider_id: UUID
     rider_name: str
     guardian_name: str | None
     status: WaiverStatus
