@@ -22,7 +22,7 @@ class WaiverParty(ApiModel):
 
     signer: WaiverPerson
     is_signer_riding: bool = True
-    minors: Annotated[list[WaiverPerson], Field(max_length=MAX_MINOR_COUNT)] = []
+    minors: list[WaiverPerson] = Field(default_factory=list, max_length=MAX_MINOR_COUNT)
     # The signer's relationship to `minors`, required if there are any.
     relationship: Name | None = None
 

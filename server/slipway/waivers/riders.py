@@ -57,6 +57,8 @@ def validate_party(context: BusinessContext, booking: Booking, party: WaiverPart
             message = f"minors.{index} repeats an earlier entry"
             raise InvalidFieldError(f"minors.{index}.name", "duplicate_rider", message)
     if party.minors and party.relationship is None:
-        raise InvalidFieldError("relationship", "relationship_required", "minors need a relationship")
+        raise InvalidFieldError(
+            "relationship", "relationship_required", "minors need a relationship"
+        )
     if not party.list_riders():
         raise InvalidFieldError("minors", "rider_required", "isSignerRiding=false needs minors")

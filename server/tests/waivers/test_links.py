@@ -35,7 +35,9 @@ async def test_link_counts_as_sent_only_after_delivery(owner, booking, dispatch_
     assert (await owner.get_booking(booking))["waiverLinkSentAt"] is not None
 
 
-@pytest.mark.parametrize(("channel", "code"), [("email", "invalid_email"), ("sms", "invalid_phone")])
+@pytest.mark.parametrize(
+    ("channel", "code"), [("email", "invalid_email"), ("sms", "invalid_phone")]
+)
 async def test_invalid_recipient_is_refused(owner, booking, channel, code):
     response = await post_link(owner, booking, channel=channel, recipient="12345")
     assert read_error(response) == (422, code)
