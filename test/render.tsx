@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { onlineManager, QueryClientProvider, type QueryClient } from "@tanstack/react-query";
-import { act, configure, renderAsync, userEvent } from "@testing-library/react-native";
+import { act, renderAsync, userEvent } from "@testing-library/react-native";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 
 import { AppProviders } from "@/app/app-providers";
@@ -24,8 +24,6 @@ import { startSession } from "@/lib/session-store";
 
 import { buildSession, type SessionOverrides } from "./factories/session";
 import { createFakeServices, type FakeServices } from "./fake-services";
-
-configure({ asyncUtilTimeout: 10_000 });
 
 export interface RenderOptions extends SessionOverrides {
   params?: object;

@@ -1,10 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 
 import { DEFAULT_NOW, setNow } from "./clock";
 import { fetchFromMockApi, resetMockApi } from "./mock-api";
 
 process.env.EXPO_PUBLIC_API_URL = "https://api.slipway.test";
+
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);

@@ -36,12 +36,16 @@ export async function addChange(change: QueuedChange): Promise<void> {
   }
 }
 
-export function updateChange(id: string, values: Partial<QueuedChange>): Promise<void> {
-  return updateChanges((changes) =>
+// If only the write to storage fails below, the worst outcome is one more idempotent replay.
+
+export async function updateChange(id: string, values: Partial<QueuedChange>): Promise<void> {
+  await updateChanges((changes) =>
     changes.map((change) => (change.id === id ? { ...change, ...values } : change)),
-  );
+  ).catch(() => undefined);
 }
 
-export function removeChange(id: string): Promise<void> {
-  return updateChanges((changes) => changes.filter((change) => change.id !== id));
+export async function removeChange(id: string): Promise<void> {
+  await updateChanges((changes) => changes.filter((change) => change.id !== id)).catch(
+    () => undefined,
+  );
 }
