@@ -65,6 +65,19 @@ export async function createBusiness(overrides: Partial<BusinessCreate> = {}) {
         }),
       ),
 
+    /** Invites a new account with the staff role and accepts the invitation as it. */
+    async createStaffMember(name = "Leo Grant") {
+      const email = createUniqueEmail("staff");
+      const { id: staffId } = await unwrapResponse(
+        api.POST("/staff", { body: { name, email, role: "staff" } }),
+      );
+      const account = await signIn(email);
+      await unwrapResponse(
+        account.api.POST("/invitations/{staffId}/accept", { params: { path: { staffId } } }),
+      );
+      return { ...account, staffId };
+    },
+
     readBooking: (id: string) =>
       unwrapResponse(api.GET("/bookings/{id}", { params: { path: { id } } })),
   };
