@@ -65,7 +65,7 @@ function PreferenceSwitches({ savedPreferences }: { savedPreferences: Notificati
       <ListGroup>
         <SwitchRow
           label="Alert me"
-          subtitle="The bell lists everything either way"
+          subtitle="The bell always lists everything"
           icon="bell-outline"
           value={pushOptIn}
           onChange={(value) => saveChanges({ pushOptIn: value })}

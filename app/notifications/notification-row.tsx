@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Column, IconTile, Text, Touchable } from "@/components/ui";
+import { Column, IconTile, Row, Text, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -28,16 +28,20 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
     >
       <IconTile icon={EVENT_KINDS[kind].icon} tone={EVENT_KINDS[kind].tone} size={40} />
       <Column flex>
-        <Text variant="bodyStrong">{title}</Text>
+        <Row align="flex-start">
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          <Row gap="xs" style={styles.time}>
+            {isNew && <View style={styles.dot} />}
+            <Text variant={isNew ? "captionStrong" : "caption"} color={isNew ? "info" : "muted"}>
+              {time}
+            </Text>
+          </Row>
+        </Row>
         <Text variant="caption" color={isNew ? "foreground" : "muted"}>
           {body}
         </Text>
-      </Column>
-      <Column align="flex-end" gap="sm" style={styles.trailing}>
-        <Text variant="caption" color="muted">
-          {time}
-        </Text>
-        {isNew && <View style={styles.dot} />}
       </Column>
     </Touchable>
   );
@@ -51,6 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  trailing: { paddingTop: 2 },
-  dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.info },
+  title: { flex: 1 },
+  time: { paddingTop: 2 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.info },
 }));

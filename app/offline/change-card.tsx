@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 
 import {
   Badge,
@@ -13,6 +14,7 @@ import {
   Touchable,
   type IconName,
 } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSyncContext } from "@/hooks/use-pending-changes";
 import type { Formatters } from "@/lib/formatters";
@@ -109,7 +111,7 @@ export function ChangeCard({ change, status }: { change: QueuedChange; status: C
           </Row>
         </>
       ) : (
-        <Row justify="space-between" wrap>
+        <Row justify="space-between" wrap style={styles.statusRow}>
           {status === "held" ? (
             <Badge tone="muted" icon="pause" label="Waiting for its check-out" />
           ) : (
@@ -128,3 +130,5 @@ export function ChangeCard({ change, status }: { change: QueuedChange; status: C
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ statusRow: { marginVertical: -spacing.sm } });

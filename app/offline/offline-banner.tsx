@@ -24,7 +24,7 @@ function describeStatus({
   if (!isOnline) {
     const parts = [
       pendingCount > 0 && `${pending} pending`,
-      failedCount > 0 && `${failedCount} not saved`,
+      failedCount > 0 && `${failedCount} failed`,
     ];
     const counts = parts.filter(Boolean).join(", ");
     return { icon: "cloud-off-outline", text: counts ? `Offline – ${counts}` : "Offline" };
