@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import {
@@ -27,7 +26,7 @@ interface FleetItemCardProps {
   state: FleetItemState;
 }
 
-export const FleetItemCard = memo(function FleetItemCard({ fleetItem, state }: FleetItemCardProps) {
+export function FleetItemCard({ fleetItem, state }: FleetItemCardProps) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const onlineToggle = useOnlineToggle(fleetItem);
@@ -70,7 +69,7 @@ export const FleetItemCard = memo(function FleetItemCard({ fleetItem, state }: F
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   summary: {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import type { TabScreenProps } from "@/app/navigation/types";
 import {
@@ -92,17 +92,13 @@ function FleetList({ fleetItems, ...listProps }: FleetListProps) {
   const types = FLEET_ITEM_TYPES.filter((type) => countByType(type) > 0);
   const selectedType = types.find((type) => type === chosenType);
 
-  const rows = useMemo(
-    () =>
-      fleetItems
-        .filter((fleetItem) => !selectedType || fleetItem.type === selectedType)
-        .map((fleetItem) => ({ fleetItem, state: getFleetItemState(fleetItem, now, formatters) }))
-        .sort(
-          (left, right) =>
-            Number(left.state.kind === "retired") - Number(right.state.kind === "retired"),
-        ),
-    [fleetItems, selectedType, now, formatters],
-  );
+  const rows = fleetItems
+    .filter((fleetItem) => !selectedType || fleetItem.type === selectedType)
+    .map((fleetItem) => ({ fleetItem, state: getFleetItemState(fleetItem, now, formatters) }))
+    .sort(
+      (left, right) =>
+        Number(left.state.kind === "retired") - Number(right.state.kind === "retired"),
+    );
   const countByKind = (kind: FleetItemState["kind"]) =>
     rows.filter(({ state }) => state.kind === kind).length;
   const onlineCount = rows.filter(
