@@ -9,9 +9,16 @@ from reportlab.platypus import Flowable, Image, Table
 
 from slipway.documents.fonts import load_font
 from slipway.documents.text import Text
-from slipway.documents.theme import BODY_STRONG, BORDER, CAPTION
+from slipway.documents.theme import BODY, BODY_STRONG, BORDER, CAPTION, TextStyle
 
 Cell = Flowable | list[Flowable]
+
+MAX_CELL_LINE_COUNT = 14
+
+
+def build_cell_text(text: str, style: TextStyle = BODY) -> Text:
+    """Build users' text for a table. Rows do not split, so one must never outgrow a page."""
+    return Text(text, style, max_line_count=MAX_CELL_LINE_COUNT)
 
 
 def build_table(
@@ -26,8 +33,6 @@ def build_table(
         rows,
         colWidths=column_widths,
         repeatRows=header_row_count,
-        # Only a row that cannot move to the next page whole is split.
-        splitInRow=1,
         style=[
             # Otherwise the table references Helvetica, which is not embedded.
             ("FONTNAME", (0, 0), (-1, -1), load_font("Inter-Regular").fontName),
@@ -44,7 +49,7 @@ def build_table(
 def build_detail_table(details: Sequence[tuple[str, str]], width: float) -> Table:
     """Build ruled `(label, value)` rows."""
     return build_table(
-        [[Text(label, CAPTION), Text(value, BODY_STRONG)] for label, value in details],
+        [[Text(label, CAPTION), build_cell_text(value, BODY_STRONG)] for label, value in details],
         column_widths=[width * 0.3, width * 0.7],
         row_padding=6,
         style_commands=[("LINEBELOW", (0, 0), (-1, -1), 0.75, BORDER)],

@@ -67,7 +67,7 @@ class _NumberedCanvas(Canvas):
 class _Document:
     def __init__(self, letterhead: Letterhead, title: str, reference: str, footer: str) -> None:
         self._letterhead = letterhead
-        self._label = f"{title} {reference}"
+        self._label = f"{title} · {reference}"
         self._page_width, self._page_height = get_page_size(letterhead.formatter.country)
         self._content_width = self._page_width - 2 * PAGE_MARGIN
         self._header_band = HeaderBand(letterhead, title, reference, self._page_width)

@@ -8,7 +8,7 @@ from reportlab.platypus import Flowable, Table
 
 from slipway.core.formatting import RegionalFormatter, format_duration
 from slipway.documents import theme
-from slipway.documents.layout import Cell, build_table
+from slipway.documents.layout import Cell, build_cell_text, build_table
 from slipway.documents.statement import ChargeItem, LedgerEntry, Statement
 from slipway.documents.statement_rows import (
     AmountRow,
@@ -90,8 +90,8 @@ class StatementSections:
         phone = customer.phone and self._formatter.format_phone(customer.phone)
         customer_cell: list[Flowable] = [
             Text(customer_label, CAPTION, space_after=2),
-            Text(customer.name, BODY_STRONG),
-            *(Text(line) for line in (customer.email, phone) if line),
+            build_cell_text(customer.name, BODY_STRONG),
+            *(build_cell_text(line) for line in (customer.email, phone) if line),
         ]
         booking_cell: list[Flowable] = [
             Text("Booking", CAPTION, space_after=2),
@@ -155,9 +155,9 @@ class StatementSections:
     def _build_row(
         self, title: str, detail: str | None, middle_text: str, amount: Decimal
     ) -> list[Cell]:
-        title_cell: list[Flowable] = [Text(title, BODY_STRONG)]
+        title_cell: list[Flowable] = [build_cell_text(title, BODY_STRONG)]
         if detail:
-            title_cell.append(Text(" ".join(detail.split()), CAPTION))
+            title_cell.append(build_cell_text(" ".join(detail.split()), CAPTION))
         return [title_cell, Text(middle_text), self._build_amount(amount, BODY, AMOUNT_WIDTH)]
 
     def _build_ruled_table(self, headings: tuple[str, str], rows: list[list[Cell]]) -> Table:

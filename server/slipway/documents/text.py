@@ -115,11 +115,18 @@ def draw_line(canvas: Canvas, line: str, style: TextStyle, x: float, baseline: f
 class Text(Flowable):
     """Plain text that wraps to the available width and continues across pages."""
 
-    def __init__(self, text: str, style: TextStyle = BODY, space_after: float = 0) -> None:
+    def __init__(
+        self,
+        text: str,
+        style: TextStyle = BODY,
+        space_after: float = 0,
+        max_line_count: int | None = None,
+    ) -> None:
         super().__init__()
         self.text = normalize_text(text)
         self.style = style
         self.spaceAfter = space_after
+        self.max_line_count = max_line_count
         self.lines: list[str] = []
         self.width = -1
 
@@ -130,6 +137,8 @@ class Text(Flowable):
                 for line in self.text.split("\n")
                 for wrapped_line in wrap_line(line, self.style, available_width)
             ]
+            if self.max_line_count and len(self.lines) > self.max_line_count:
+                self.lines[self.max_line_count - 1 :] = ["…"]
             self.width = available_width
             self.height = len(self.lines) * self.style.leading
         return self.width, self.height

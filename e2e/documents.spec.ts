@@ -1,0 +1,106 @@
+import type { Page } from "@playwright/test";
+
+import { createUniqueEmail, readOutbox } from "./support/api";
+import type { TestBusiness } from "./support/business";
+import { expect, test } from "./support/fixtures";
+import { getDeviceCalls } from "./support/stand-ins";
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+async function createBooking(business: TestBusiness, email: string | null) {
+  const jetSki = await business.createFleetItem();
+  return business.createBooking({
+    customer: { name: "Elena Sousa", phone: "+13055550142", email },
+    startsAt: business.getTimeToday("16:00"),
+    lines: [{ fleetItemId: jetSki.id, durationMinutes: 120 }],
+  });
+}
+
+async function expectEmail(recipient: string, subject: string) {
+  const listSubjects = async () => (await readOutbox(recipient)).map((email) => email.subject);
+  await expect.poll(listSubjects).toEqual([subject]);
+}
+
+test("opens the invoice by a link that needs no session", async ({
+  page,
+  business,
+  openApp,
+  request,
+}) => {
+  await createBooking(business, null);
+  await openApp();
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, "Invoice");
+
+  await pressButton(page, "Print PDF");
+
+  await expect(page.getByTestId("document-preview")).toContainText("INV-000001");
+  const [call] = await getDeviceCalls(page);
+  const response = await request.get(/http\S+/.exec(call?.argument ?? "")?.[0] ?? "");
+  expect(response.headers()["content-type"]).toBe("application/pdf");
+});
+
+test("corrects a rejected address, resends and saves it", async ({ page, business, openApp }) => {
+  const email = createUniqueEmail("elena");
+  const booking = await createBooking(business, "elena@rejected.example.com");
+  await openApp();
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, "Invoice");
+  await pressButton(page, "Email invoice");
+  await pressButton(page, "Send invoice");
+
+  await pressButton(page, "Fix address and resend");
+  await page.getByLabel("Email address").fill(email);
+  await pressButton(page, "Resend invoice");
+
+  await expectEmail(email, "Invoice INV-000001 from Harbor Watersports");
+  await expect(page.getByText("Sent", { exact: true }).filter({ visible: true })).toBeVisible();
+  expect((await business.readBooking(booking.id)).customer.email).toBe(email);
+});
+
+test("tells a customer without an address about a cancellation", async ({
+  page,
+  business,
+  openApp,
+}) => {
+  const email = createUniqueEmail("elena");
+  await createBooking(business, null);
+  await openApp();
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, /More actions/);
+  await pressButton(page, /^Cancel booking/);
+  await page.getByRole("button", { name: "Keep booking" }).waitFor();
+  await page.getByRole("button", { name: "Cancel booking" }).last().click();
+
+  await pressButton(page, "Tell the customer");
+  await page.getByLabel("Email address").fill(email);
+  await pressButton(page, "Send cancellation");
+
+  await expectEmail(email, "Booking #1001 with Harbor Watersports is cancelled");
+});
+
+test("puts saved business details and a logo on the invoice", async ({
+  page,
+  business,
+  openApp,
+}) => {
+  await createBooking(business, null);
+  await openApp();
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, "Invoice");
+  await pressButton(page, "Add business details");
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Add logo");
+  await (await fileChooser).setFiles("assets/icon.png");
+  await page.getByRole("button", { name: "Change logo" }).waitFor();
+  await page.getByLabel("Address", { exact: true }).fill("12 Marina Way");
+
+  await pressButton(page, "Save details");
+
+  await page.getByText("Business details saved").waitFor();
+  const preview = page.getByTestId("document-preview").filter({ hasText: "Elena Sousa" });
+  await expect(preview).toContainText("12 Marina Way");
+  await expect(preview.getByRole("img", { name: "Business logo" })).toBeVisible();
+});
