@@ -1,0 +1,27 @@
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
+
+from tests.support.api import CUSTOMER, read_error
+
+
+async def test_nul_character_is_invalid_input(owner):
+    response = await owner.post("/customers", json=CUSTOMER | {"notes": "a\0b"})
+    assert response.status_code == 422
+
+
+async def test_oversized_body_is_refused(owner):
+    response = await owner.post("/customers", json=CUSTOMER | {"notes": "x" * 300_000})
+    assert response.status_code == 413
+
+
+async def test_unknown_route_uses_the_error_format(anonymous):
+    assert read_error(await anonymous.get("/missing")) == (404, "not_found")
+
+
+async def test_failed_commit_is_an_error_response(owner, runtime):
+    def fail_commit(connection):
+        raise OperationalError("COMMIT", None, Exception("connection lost"))
+
+    event.listen(runtime.engine.sync_engine, "commit", fail_commit, once=True)
+    response = await owner.post("/customers", json=CUSTOMER)
+    assert read_error(response) == (503, "database_unavailable")
