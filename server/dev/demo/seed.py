@@ -1,4 +1,5 @@
 from dataclasses import replace
+from datetime import timedelta
 from random import Random
 
 from sqlalchemy import select
@@ -33,6 +34,9 @@ async def seed_demo_once(runtime: Runtime) -> None:
         fleet_items = marina.add_fleet(context)
         zones = marina.add_zones(context)
         customers = marina.add_customers(context, random)
+
+        for customer in customers:
+            customer.last_active_at -= timedelta(days=60)
 
         number = INITIAL_VALUES["booking_number"]
         for rental in choose_rentals(context, random, fleet_items, customers):

@@ -430,7 +430,7 @@ def upgrade() -> None:
         [
             "business_id",
             sa.literal_column(
-                "(CASE state WHEN 'reserved' THEN tstzrange(starts_at, ends_at) WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL) WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]') END)"
+                "(CASE state WHEN 'reserved' THEN tstzrange(starts_at, ends_at) WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL) WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]') ELSE NULL END)"
             ),
         ],
         unique=False,

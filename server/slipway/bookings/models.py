@@ -26,7 +26,7 @@ OCCUPIED_RANGE_SQL = (
     " WHEN 'reserved' THEN tstzrange(starts_at, ends_at)"
     " WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL)"
     " WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]')"
-    " END)"
+    " ELSE NULL END)"
 )
 
 

@@ -8,6 +8,7 @@ from slipway.bookings.confirmation import confirm_pending_booking
 from slipway.bookings.history import record_history
 from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext
+from slipway.messages.booking_emails import enqueue_booking_email
 from slipway.payments.models import Payment, Refund
 
 
@@ -25,6 +26,8 @@ async def complete_payment(context: BusinessContext, booking: Booking, payment: 
     entry.staff_id = payment.staff_id
     if booking.status == "pending":
         await confirm_pending_booking(context, booking)
+    if payment.receipt_email:
+        await enqueue_booking_email(context, booking.id, "receipt", payment.receipt_email)
 
 
 async def list_refunds(context: BusinessContext, payment: Payment) -> list[Refund]:

@@ -5,9 +5,9 @@ import pytest
 from sqlalchemy import select
 
 from slipway.accounts.models import SignInCode
+from slipway.accounts.sign_in import SESSION_LIFETIME
 from slipway.core import context as contexts
 from slipway.core.tokens import issue_token
-from slipway.accounts.sign_in import SESSION_LIFETIME
 from tests.messages.smtp_server import run_smtp_server
 from tests.support.api import read_error
 

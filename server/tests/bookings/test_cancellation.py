@@ -15,11 +15,15 @@ async def test_cancellation_leaves_a_payment_as_credit(owner, booking):
 
 
 async def test_cancellation_fee_includes_tax(owner, booking):
-    cancelled = await owner.post_json(f"/bookings/{booking['id']}/cancel", {"cancellationFee": "22"})
+    cancelled = await owner.post_json(
+        f"/bookings/{booking['id']}/cancel", {"cancellationFee": "22"}
+    )
     assert (cancelled["tax"], cancelled["total"]) == ("2.00", "22.00")
 
 
-@pytest.mark.parametrize(("method", "suffix"), [("POST", "/cancel"), ("POST", "/no-show"), ("DELETE", "")])
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("POST", "/cancel"), ("POST", "/no-show"), ("DELETE", "")]
+)
 async def test_booking_that_went_out_cannot_be_ended(owner, booking, clock, method, suffix):
     clock.set_time("11:30")
     await owner.check_out(booking)

@@ -97,7 +97,9 @@ async def test_concurrent_retries_with_one_key_all_return_one_booking(owner, jet
 
 async def test_key_with_another_body_is_refused(owner, jet_ski):
     await owner.post("/bookings", json=build_booking(jet_ski), headers=KEY)
-    response = await owner.post("/bookings", json=build_booking(jet_ski, start="14:00"), headers=KEY)
+    response = await owner.post(
+        "/bookings", json=build_booking(jet_ski, start="14:00"), headers=KEY
+    )
     assert read_error(response) == (422, "idempotency_key_reused")
 
 

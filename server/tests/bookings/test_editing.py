@@ -102,6 +102,8 @@ async def test_dropping_the_last_reserved_line_completes_the_booking(owner, half
 async def test_history_says_who_changed_what(staff, booking):
     await staff.put_booking(booking, durationMinutes=90)
     entry = (await staff.get_json(f"/bookings/{booking['id']}/history"))[0]
-    changes = [(item["field"], item["before"], item["after"]) for item in entry["details"]["changes"]]
+    changes = [
+        (item["field"], item["before"], item["after"]) for item in entry["details"]["changes"]
+    ]
     assert entry["staffName"] == "Sam Staff"
     assert changes == [("duration_minutes", "60", "90"), ("total", "55.00", "82.50")]

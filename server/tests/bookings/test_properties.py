@@ -29,7 +29,9 @@ def get_time(minute):
 
 def build_block(interval, buffer):
     start, length = interval
-    return Block(FLEET_ITEM_ID, get_time(start), get_time(start + length), timedelta(minutes=buffer))
+    return Block(
+        FLEET_ITEM_ID, get_time(start), get_time(start + length), timedelta(minutes=buffer)
+    )
 
 
 def calculate_price(hourly_price, minutes, presets=()):
@@ -52,7 +54,9 @@ def test_fee_splits_into_parts_that_add_up(fee, tax_pct):
 
 @given(amounts, st.integers(1, 700), st.integers(0, 29))
 def test_started_half_hour_costs_as_much_as_a_whole_one(hourly_price, hour_count, saved_minutes):
-    assert calculate_price(hourly_price, hour_count * 60 - saved_minutes) == hourly_price * hour_count
+    assert (
+        calculate_price(hourly_price, hour_count * 60 - saved_minutes) == hourly_price * hour_count
+    )
 
 
 @given(amounts, amounts, durations)

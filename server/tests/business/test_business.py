@@ -11,7 +11,9 @@ async def test_creator_becomes_owner(owner):
 
 async def test_concurrent_creates_give_an_account_one_business(anonymous):
     await anonymous.sign_in()
-    responses = await asyncio.gather(*(anonymous.post("/business", json=BUSINESS) for _ in range(3)))
+    responses = await asyncio.gather(
+        *(anonymous.post("/business", json=BUSINESS) for _ in range(3))
+    )
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 

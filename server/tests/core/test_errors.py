@@ -1,5 +1,4 @@
 from sqlalchemy import event
-from sqlalchemy.exc import OperationalError
 
 from tests.support.api import CUSTOMER, read_error
 
@@ -20,7 +19,7 @@ async def test_unknown_route_uses_the_error_format(anonymous):
 
 async def test_failed_commit_is_an_error_response(owner, runtime):
     def fail_commit(connection):
-        raise OperationalError("COMMIT", None, Exception("connection lost"))
+        connection.exec_driver_sql("SELECT pg_terminate_backend(pg_backend_pid())")
 
     event.listen(runtime.engine.sync_engine, "commit", fail_commit, once=True)
     response = await owner.post("/customers", json=CUSTOMER)

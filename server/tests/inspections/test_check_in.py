@@ -26,7 +26,9 @@ async def post_swap(client, booking, fleet_item):
     ("findings", "expected_flag"),
     [({}, False), ({"vestCount": 1, "fuelPct": 50}, True), ({"hasDamage": True}, True)],
 )
-async def test_missing_vest_or_damage_flags_the_booking(owner, out_booking, findings, expected_flag):
+async def test_missing_vest_or_damage_flags_the_booking(
+    owner, out_booking, findings, expected_flag
+):
     booking = await owner.check_in(out_booking, **findings)
     assert (booking["status"], booking["reviewFlag"]) == ("completed", expected_flag)
 

@@ -17,7 +17,9 @@ def start_at_ten(clock):
 def set_signed_count(open_context):
     async def set_count(booking, signed_count):
         async with open_context() as context:
-            (await context.get_record(Booking, UUID(booking["id"]))).signed_waiver_count = signed_count
+            (
+                await context.get_record(Booking, UUID(booking["id"]))
+            ).signed_waiver_count = signed_count
 
     return set_count
 
@@ -82,7 +84,9 @@ async def test_late_start_moves_or_keeps_the_return_time(owner, booking, clock, 
 async def test_starting_now_is_rechecked(owner, jet_ski, booking, clock):
     await owner.create_booking(jet_ski, start="11:15")
     clock.set_time("10:30")
-    response = await owner.post_inspection(booking, "out", overrideReason="Paper", timing="start_now")
+    response = await owner.post_inspection(
+        booking, "out", overrideReason="Paper", timing="start_now"
+    )
     assert read_error(response) == (409, "booking_conflict")
 
 

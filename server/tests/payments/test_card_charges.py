@@ -11,6 +11,7 @@ from tests.support.card_gateway import (
     INSUFFICIENT_FUNDS_CARD_NUMBER,
     INVALID_CARD_NUMBER,
 )
+from tests.waivers.signing import sign_waiver
 
 
 @pytest.fixture
@@ -114,3 +115,21 @@ async def test_validation_error_does_not_echo_the_card_number(post_charge):
     response = await post_charge(f"{APPROVED_CARD_NUMBER}x")
     assert response.status_code == 422
     assert APPROVED_CARD_NUMBER not in response.text
+
+
+@pytest.fixture
+async def card_on_file_request(owner, booking):
+    await sign_waiver(owner, booking, card=build_card())
+    [waiver] = (await owner.get_booking(booking))["waivers"]
+    return {
+        "url": f"/bookings/{booking['id']}/card-charges",
+        "json": {"amount": "30", "waiverId": waiver["id"]},
+    }
+
+
+async def test_owner_charges_the_card_on_file(owner, card_on_file_request):
+    assert read_json(await owner.post(**card_on_file_request))["booking"]["paidAmount"] == "30.00"
+
+
+async def test_staff_cannot_charge_the_card_on_file(staff, card_on_file_request):
+    assert read_error(await staff.post(**card_on_file_request)) == (403, "owner_required")

@@ -12,7 +12,9 @@ async def post_payment(client, booking, amount, **options):
 
 
 async def void_first_payment(client, booking):
-    return await client.post(f"/payments/{booking['payments'][0]['id']}/void", json={"reason": "Typo"})
+    return await client.post(
+        f"/payments/{booking['payments'][0]['id']}/void", json={"reason": "Typo"}
+    )
 
 
 async def test_split_payments_reduce_the_balance(owner, booking):
@@ -102,3 +104,10 @@ async def test_payment_is_voided_once(owner, booking):
     paid = await owner.record_payment(booking, "20")
     await asyncio.gather(*(void_first_payment(owner, paid) for _ in range(3)))
     assert (await owner.get_booking(booking))["paidAmount"] == "0.00"
+
+
+async def test_receipt_is_emailed_in_the_same_step(owner, booking, dispatch_outbox, sender):
+    await owner.record_payment(booking, "20", receiptEmail="elena@example.com")
+    await dispatch_outbox()
+    [email] = [message for message in sender.messages if message.channel == "email"]
+    assert email.attachments[0].content_type == "application/pdf"
