@@ -116,6 +116,7 @@ test("books and charges once when both responses are lost", async ({
   await widget.pressButton("Continue");
   await expect(widget.root.getByRole("alert")).toContainText("We couldn’t connect");
   await page.reload();
+  await widget.fillContact();
   await widget.pressButton("Continue");
   await widget.fillCard();
   await dropNextResponse(page, "**/deposit");

@@ -86,12 +86,11 @@ export function HoursScreen() {
       <ListGroup>
         <StepperRow
           label="Turnaround"
-          subtitle="Kept free after every rental"
+          subtitle="Minutes kept free after every rental"
           value={bufferMinutes.value}
           onChange={bufferMinutes.onChange}
           max={MAX_BUFFER_MINUTES}
           step={5}
-          formatValue={(minutes) => `${minutes} min`}
           disabled={isReadOnly}
         />
       </ListGroup>

@@ -43,6 +43,7 @@ export function createWidgetDriver(root: Page | FrameLocator) {
     },
 
     async fillCard(number = APPROVED_CARD_NUMBER) {
+      await root.getByLabel("Name on card").fill("Noah Brandt");
       await root.getByLabel("Card number").fill(number);
       await root.getByLabel("Expiry").fill("12/31");
       await root.getByLabel("Security code").fill("123");

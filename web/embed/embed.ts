@@ -1,3 +1,4 @@
+import { readSessionItem, writeSessionItem } from "../shared/session-storage";
 import type { FrameMessage, HostMessage } from "./messages";
 
 const INITIAL_HEIGHT = 560;
@@ -12,8 +13,11 @@ function getHostColorScheme(element: Element): "light" | "dark" {
 /** Inserts the booking widget before `script` and keeps the frame as tall as its content. */
 function embedWidget(script: HTMLScriptElement): void {
   const { origin } = new URL(script.src);
+  const widgetKey = encodeURIComponent(script.dataset.widgetKey ?? "");
+  const storageKey = `slipway:embed:1:${widgetKey}`;
+  const draft = encodeURIComponent(readSessionItem(storageKey) ?? "");
   const frame = document.createElement("iframe");
-  frame.src = `${origin}/book/${encodeURIComponent(script.dataset.widgetKey ?? "")}?embedded`;
+  frame.src = `${origin}/book/${widgetKey}?embedded#${draft}`;
   frame.title = "Book online";
   frame.style.cssText =
     "display:block;box-sizing:content-box;width:100%;max-width:960px;margin:0 auto;" +
@@ -30,6 +34,8 @@ function embedWidget(script: HTMLScriptElement): void {
     if (event.source !== frame.contentWindow || event.origin !== origin) return;
     if (event.data.type === "slipway:resize") {
       frame.style.height = `${event.data.height}px`;
+    } else if (event.data.type === "slipway:save") {
+      writeSessionItem(storageKey, event.data.draft);
     } else if (frame.getBoundingClientRect().top < 0) {
       frame.scrollIntoView({ behavior: "instant" });
     }

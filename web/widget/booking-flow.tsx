@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "preact/hooks";
+import { useCallback, useEffect, useRef, useState } from "preact/hooks";
 
 import { describeError } from "../shared/api";
 import { Notice } from "../shared/notice";
@@ -26,16 +26,16 @@ const STEPS = {
   confirmation: { number: 5, subtitle: "Booking confirmed" },
 };
 
-const RELEASED_MESSAGE =
-  "Your time is no longer held. Pick a time to book again. We kept your details.";
+const RELEASED_MESSAGE = "Your time is no longer held. Pick a time to book again.";
 const UNAVAILABLE_MESSAGE = "Something you chose is no longer available. Please choose again.";
-const WITHOUT_BOOKING = { bookingToken: undefined, submission: undefined };
+const WITHOUT_BOOKING = { bookingToken: undefined, idempotencyKey: undefined };
 
 function getStep(draft: Draft, booking: Booking | undefined): keyof typeof STEPS {
   if (draft.bookingToken)
     return !booking || booking.status === "pending" ? "deposit" : "confirmation";
   if (draft.fleetItemIds.length === 0) return "fleet";
-  return draft.step === "details" && !draft.startsAt ? "time" : draft.step;
+  const isAddressMissing = draft.delivery.isEnabled && !draft.delivery.address;
+  return draft.step === "details" && (!draft.startsAt || isAddressMissing) ? "time" : draft.step;
 }
 
 type BookingFlowProps = {
@@ -60,7 +60,11 @@ export function BookingFlow({ config, fleetItems, reloadCatalog }: BookingFlowPr
   const { draft, selectedItems } = reconcileDraft(storedDraft, config, fleetItems);
   const step = getStep(draft, booking);
 
-  useEffect(() => sendToHost({ type: "slipway:scroll-to-top" }), [step]);
+  const shownStepRef = useRef(step);
+  useEffect(() => {
+    if (shownStepRef.current !== step) sendToHost({ type: "slipway:scroll-to-top" });
+    shownStepRef.current = step;
+  }, [step]);
 
   function goToStep(nextStep: Draft["step"], changes: Partial<Draft> = {}) {
     setMessage(undefined);

@@ -21,8 +21,8 @@ export type Draft = {
   riderCount: number;
   delivery: DeliveryDraft;
   contact: Contact;
-  /** The last booking request. Sending the same body again reuses its idempotency key. */
-  submission?: { body: string; idempotencyKey: string };
+  /** Identifies the booking request until the booking ends, so that a retry cannot book twice. */
+  idempotencyKey?: string;
   bookingToken?: string;
 };
 
@@ -62,6 +62,14 @@ export function reconcileDraft<Item extends { id: string }>(
         zoneId: zone?.id ?? "",
       },
     },
+  };
+}
+
+export function removePersonalDetails(draft: Draft): Draft {
+  return {
+    ...draft,
+    contact: EMPTY_DRAFT.contact,
+    delivery: { ...draft.delivery, address: "", postcode: "" },
   };
 }
 

@@ -2,7 +2,7 @@ import type { FrameMessage, HostMessage } from "../embed/messages";
 
 export const isEmbedded = new URLSearchParams(location.search).has("embedded");
 
-/** Messages hold only layout, so they may go to a host of any origin. */
+/** The host may have any origin, so `message` must hold nothing that the customer typed. */
 export function sendToHost(message: FrameMessage): void {
   if (isEmbedded) window.parent.postMessage(message, "*");
 }

@@ -1,27 +1,30 @@
 import { useCallback, useLayoutEffect, useState } from "preact/hooks";
 
+import { readSessionItem, writeSessionItem } from "../shared/session-storage";
 import { widgetKey } from "./api";
-import { type Draft, EMPTY_DRAFT, type UpdateDraft } from "./draft";
+import { type Draft, EMPTY_DRAFT, removePersonalDetails, type UpdateDraft } from "./draft";
+import { isEmbedded, sendToHost } from "./embedding";
 
 const STORAGE_KEY = `slipway:draft:1:${widgetKey}`;
 
 function readDraft(): Draft {
   try {
-    return { ...EMPTY_DRAFT, ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? "{}") };
+    const hostCopy = isEmbedded ? decodeURIComponent(location.hash.slice(1)) : "";
+    return { ...EMPTY_DRAFT, ...JSON.parse(readSessionItem(STORAGE_KEY) ?? (hostCopy || "{}")) };
   } catch {
     return EMPTY_DRAFT;
   }
 }
 
 function writeDraft(draft: Draft): void {
-  try {
-    sessionStorage.setItem(STORAGE_KEY, JSON.stringify(draft));
-  } catch {
-    // A browser may deny storage to a third-party frame. The draft then lasts until a reload.
-  }
+  writeSessionItem(STORAGE_KEY, JSON.stringify(draft));
+  sendToHost({ type: "slipway:save", draft: JSON.stringify(removePersonalDetails(draft)) });
 }
 
-/** The draft of this tab. It survives a reload and needs no cookie. */
+/**
+ * The draft of this tab, which survives a reload without a cookie. Where third-party frames have
+ * no storage, the embed script's copy still finds the customer's booking again.
+ */
 export function useDraft(): [Draft, UpdateDraft] {
   const [draft, setDraft] = useState(readDraft);
   useLayoutEffect(() => writeDraft(draft), [draft]);

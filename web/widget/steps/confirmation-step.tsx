@@ -24,7 +24,7 @@ export function ConfirmationStep({ config, booking, contact, onRestart }: Confir
         icon={checkIcon}
         tone="success"
         title="You’re booked"
-        message={`Booking #${booking.number}. Your ${hasPaid ? "receipt" : "confirmation"} and waiver link are on their way to ${contact.email.trim()}.`}
+        message={`Booking #${booking.number}. Your ${hasPaid ? "receipt" : "confirmation"} and waiver link are on their way to ${contact.email.trim() || "your inbox"}.`}
       />
       <div className="stack narrow-column">
         {" "}

@@ -6,7 +6,7 @@ import { PageForm } from "../../shared/page";
 import { Skeleton } from "../../shared/skeleton";
 import { SubmitError } from "../../shared/submit-error";
 import { useQuery } from "../../shared/use-query";
-import { type Booking, createBooking, getQuote } from "../api";
+import { type Booking, type BookingRequest, createBooking, getQuote } from "../api";
 import {
   type ContactErrors,
   describeRejectedContactFields,
@@ -52,6 +52,20 @@ export function DetailsStep({
     setSubmitError(describeWidgetError(error));
   }
 
+  async function submitBooking(
+    request: BookingRequest,
+    idempotencyKey = draft.idempotencyKey ?? createIdempotencyKey(),
+  ): Promise<Booking> {
+    updateDraft({ idempotencyKey });
+    try {
+      return await createBooking(request, idempotencyKey);
+    } catch (error) {
+      // An earlier request was saved but its response was lost, and the draft has changed since.
+      if (!hasErrorCode(error, "idempotency_key_reused")) throw error;
+      return submitBooking(request, createIdempotencyKey());
+    }
+  }
+
   async function handleSubmit() {
     const missingFields = findMissingContactFields(contact);
     setContactErrors(missingFields);
@@ -63,14 +77,8 @@ export function DetailsStep({
       riderCount,
       expectedTotal: quote.data.total,
     });
-    const body = JSON.stringify(request);
-    const submission =
-      draft.submission?.body === body
-        ? draft.submission
-        : { body, idempotencyKey: createIdempotencyKey() };
-    updateDraft({ submission });
     setIsSubmitting(true);
-    await createBooking(request, submission.idempotencyKey).then(onBook, handleError);
+    await submitBooking(request).then(onBook, handleError);
     setIsSubmitting(false);
   }
 

@@ -153,7 +153,7 @@ export function TimeStep({
               onPostcodeBlur={delivery.markPostcodeComplete}
               onChange={(value) => {
                 delivery.clearErrors();
-                updateDraft({ delivery: value });
+                updateDraft({ delivery: value, step: "time" });
               }}
             />
           )}
