@@ -36,9 +36,10 @@ test("opens the tabs for a member, and switches between them", async () => {
 });
 
 test("opens Create business for an account without a business", async () => {
+  mockApi.GET("/locales", { countries: [], currencies: [], timeZones: [] });
   mockApi.GET("/auth/session", { ...buildSession(), business: null, staffMember: null });
   await launchApp({ isSignedIn: true });
-  expect(await screen.findByText("Set up your business")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Business name")).toBeOnTheScreen();
 });
 
 test("offers a retry when the first session request fails", async () => {

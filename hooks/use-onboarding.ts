@@ -6,13 +6,9 @@ import type { BusinessCreate } from "@/lib/api/schema";
 import { useIdempotentRequest } from "./use-idempotent-request";
 import { sessionQueryOptions } from "./use-session";
 
-/** Returns a function that drops what was cached for an earlier business and reloads the session. */
 function useReloadSession(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => {
-    queryClient.removeQueries({ type: "inactive" });
-    return queryClient.invalidateQueries(sessionQueryOptions);
-  };
+  return () => queryClient.invalidateQueries(sessionQueryOptions);
 }
 
 export function useCreateBusinessMutation() {

@@ -1,7 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 
 import { isTransientError } from "./api/errors";
-import { PERSISTED_QUERY_PREFIXES } from "./offline/cache-persistence";
+import { MAX_QUERY_AGE_MS, PERSISTED_QUERY_PREFIXES } from "./offline/cache-persistence";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -14,7 +14,6 @@ declare module "@tanstack/react-query" {
   }
 }
 
-const PERSISTED_GC_TIME_MS = 3 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
@@ -30,7 +29,7 @@ export function createQueryClient(): QueryClient {
     },
   });
   for (const prefix of PERSISTED_QUERY_PREFIXES) {
-    queryClient.setQueryDefaults([prefix], { gcTime: PERSISTED_GC_TIME_MS });
+    queryClient.setQueryDefaults([prefix], { gcTime: MAX_QUERY_AGE_MS });
   }
   return queryClient;
 }

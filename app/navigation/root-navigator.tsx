@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
 
 import { isMemberSession, SessionContext, useSessionQuery } from "@/hooks/use-session";
 import { useTheme } from "@/hooks/use-theme";
@@ -15,6 +16,13 @@ interface RootNavigatorProps {
 export function RootNavigator({ isSignedIn, onReady }: RootNavigatorProps) {
   const { colors, isDark } = useTheme();
   const { data: session } = useSessionQuery({ enabled: isSignedIn });
+  const queryClient = useQueryClient();
+  const hasNoBusiness = session?.business === null;
+
+  // Someone who was removed from a business keeps none of its data.
+  useEffect(() => {
+    if (hasNoBusiness) queryClient.removeQueries({ type: "inactive" });
+  }, [hasNoBusiness, queryClient]);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

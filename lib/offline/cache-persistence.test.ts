@@ -1,9 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 
-import { MAX_CACHE_LENGTH, persistCache, restoreCache } from "@/lib/offline/cache-persistence";
-
-const WRITE_THROTTLE_MS = 2000;
+import {
+  MAX_CACHE_LENGTH,
+  MAX_QUERY_AGE_MS,
+  persistCache,
+  restoreCache,
+  SAVE_DELAY_MS,
+} from "@/lib/offline/cache-persistence";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -12,7 +16,7 @@ async function storeCache(fillCache: (queryClient: QueryClient) => unknown) {
   const queryClient = new QueryClient();
   const unsubscribe = persistCache(queryClient, "account-a");
   await fillCache(queryClient);
-  await jest.advanceTimersByTimeAsync(WRITE_THROTTLE_MS);
+  await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
   unsubscribe();
 }
 
@@ -54,13 +58,19 @@ test("drops the oldest queries, never the session, when the cache is too large",
   const largeValue = "🚤".repeat(MAX_CACHE_LENGTH * 0.3);
   await storeCache((client) => {
     client.setQueryData(["session"], "session", { updatedAt: 1 });
-    client.setQueryData(["calendar", "old"], largeValue, { updatedAt: 2 });
-    client.setQueryData(["calendar", "new"], largeValue, { updatedAt: 3 });
+    client.setQueryData(["calendar", "old"], largeValue, { updatedAt: Date.now() - 1 });
+    client.setQueryData(["calendar", "new"], largeValue);
   });
   const queryClient = await restartAs("account-a");
   expect(queryClient.getQueryData(["session"])).toBe("session");
   expect(queryClient.getQueryData(["calendar", "old"])).toBeUndefined();
   expect(queryClient.getQueryData(["calendar", "new"]) === largeValue).toBe(true);
+});
+
+test("drops a query that has not been updated for days", async () => {
+  const updatedAt = Date.now() - MAX_QUERY_AGE_MS;
+  await storeCache((client) => client.setQueryData(["calendar"], "outdated", { updatedAt }));
+  expect((await restartAs("account-a")).getQueryData(["calendar"])).toBeUndefined();
 });
 
 test("starts empty when the stored cache is corrupt", async () => {

@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 
@@ -11,7 +11,11 @@ import { chunkedStorage } from "./chunked-storage";
 /** Increment when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
 const STORAGE_KEY = "slipway.cache";
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 14 * DAY_MS;
+
+export const MAX_QUERY_AGE_MS = 3 * DAY_MS;
+export const SAVE_DELAY_MS = 1000;
 
 /** Leaves room for the change queue in the 6 MB that Android gives AsyncStorage. */
 export const MAX_CACHE_LENGTH = 3_000_000;
@@ -36,7 +40,8 @@ function serializeCache(client: PersistedClient): string {
   const getPriority = ({ queryKey, state }: Pick<Query, "queryKey" | "state">): number =>
     queryKey[0] === "session" ? Infinity : state.dataUpdatedAt;
   let remainingLength = MAX_CACHE_LENGTH;
-  const queries = [...client.clientState.queries]
+  const queries = client.clientState.queries
+    .filter((query) => getPriority(query) > client.timestamp - MAX_QUERY_AGE_MS)
     .sort((left, right) => getPriority(right) - getPriority(left))
     .map((query) => ({
       ...query,
@@ -46,6 +51,13 @@ function serializeCache(client: PersistedClient): string {
     .filter((query) => (remainingLength -= JSON.stringify(query).length) >= 0);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
+
+const persister = createAsyncStoragePersister({
+  storage: chunkedStorage,
+  key: STORAGE_KEY,
+  serialize: serializeCache,
+  throttleTime: 0,
+});
 
 /** The account is part of the buster, so a restore deletes the cache of any other account. */
 function getBuster(accountId: string | undefined): string {
@@ -58,7 +70,7 @@ export async function restoreCache(
 ): Promise<void> {
   await persistQueryClientRestore({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: chunkedStorage, key: STORAGE_KEY }),
+    persister,
     buster: getBuster(accountId),
     maxAge: MAX_AGE_MS,
     // The library deletes an unreadable cache before it rejects.
@@ -66,26 +78,30 @@ export async function restoreCache(
   await queryClient.invalidateQueries({ refetchType: "none" });
 }
 
-/** Stores the cache after each change. Returns the unsubscribe function. */
+/** Stores the cache shortly after it changes. Returns the unsubscribe function. */
 export function persistCache(queryClient: QueryClient, accountId: string): () => void {
-  let isSubscribed = true;
-  const persister = createAsyncStoragePersister({
-    key: STORAGE_KEY,
-    serialize: serializeCache,
-    storage: {
-      ...chunkedStorage,
-      // Writes are throttled, so one can fall due after sign-out has deleted the cache.
-      setItem: (key, value) => isSubscribed && chunkedStorage.setItem(key, value),
-    },
-  });
-  const unsubscribe = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    buster: getBuster(accountId),
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveCache(): void {
+    timer = undefined;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      buster: getBuster(accountId),
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    });
+  }
+
+  // The library's own subscription dehydrates the whole cache on every event, which is quadratic
+  // when a day's bookings arrive at once.
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const hasDataChanged =
+      event.type === "removed" || (event.type === "updated" && event.action.type === "success");
+    if (hasDataChanged && shouldPersistQuery(event.query))
+      timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
   });
   return () => {
-    isSubscribed = false;
     unsubscribe();
+    clearTimeout(timer);
   };
 }

@@ -2,7 +2,8 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { create } from "zustand";
 
 import { isApiError, isTransientError } from "@/lib/api/errors";
-import type { BookingDetail, BookingSummary } from "@/lib/api/schema";
+import type { BookingDetail } from "@/lib/api/schema";
+import { storeBooking } from "@/lib/booking-cache";
 import type { FileStorage } from "@/lib/services";
 import { useSessionStore } from "@/lib/session-store";
 
@@ -78,15 +79,9 @@ async function recordSuccess(
   booking: BookingDetail,
   { files, queryClient }: SyncContext,
 ): Promise<void> {
-  queryClient.setQueryData(["bookings", "detail", booking.id], booking);
-  queryClient.setQueriesData<BookingSummary[]>({ queryKey: ["bookings", "list"] }, (bookings) =>
-    bookings?.map((summary) => (summary.id === booking.id ? booking : summary)),
-  );
+  storeBooking(queryClient, booking);
   await deleteChange(change, files);
   resolveWaiter(change.id, { status: "saved", booking });
-  for (const prefix of ["bookings", "calendar", "fleet-items"]) {
-    void queryClient.invalidateQueries({ queryKey: [prefix] });
-  }
 }
 
 async function recordRefusal(

@@ -7,15 +7,28 @@ from sqlmodel import col
 from slipway.bookings.models import Booking
 from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
+from slipway.core.dates import convert_to_utc
 from slipway.customers.models import Customer
 from slipway.notifications.models import NotificationEvent
+from slipway.notifications.scheduled_events import SUMMARY_TIME, summarize_day
 from slipway.notifications.wording import ActionKind, describe_action
 
 EVENT_AGES = [timedelta(minutes=minutes) for minutes in (6, 48, 130, 840, 1100, 1500)]
 
 
+async def add_morning_summary(context: BusinessContext) -> None:
+    """The job skips the day on which a business was created."""
+    due_at = convert_to_utc(context.today, SUMMARY_TIME, context.business.time_zone)
+    if context.now >= due_at:
+        text = await summarize_day(context)
+        replace(context, now=due_at).add_record(
+            NotificationEvent, kind="morning_summary", title=text.title, body=text.body
+        )
+
+
 async def seed_notifications(context: BusinessContext) -> None:
-    """Events of customers' actions. The scheduled jobs add theirs once the server runs."""
+    """The scheduled jobs add overdue returns and no-shows once the server runs."""
+    await add_morning_summary(context)
     rows = await context.execute(
         select(Booking, CUSTOMER_NAME)
         .join(Customer)
