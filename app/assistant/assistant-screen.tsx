@@ -118,6 +118,7 @@ export function AssistantScreen() {
               <MessageList
                 messages={messages}
                 outgoing={outgoing}
+                newReplyId={sendMessage.data?.id}
                 isLoadingEarlier={messagesQuery.isFetchingNextPage}
                 onReachEarliest={() => {
                   if (messagesQuery.hasNextPage && !messagesQuery.isFetching) {

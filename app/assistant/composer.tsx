@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState, type Ref } from "react";
 import { View, type TextInput } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { BaseInput, Chip, ChipRow, IconButton, Row } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
@@ -32,6 +33,7 @@ export function Composer({
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");
   const [isFocused, setIsFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const canSend = !isDisabled && text.trim() !== "";
 
   useImperativeHandle(ref, () => ({
@@ -49,7 +51,7 @@ export function Composer({
 
   return (
     <View style={styles.bar}>
-      {suggestions.length > 0 && (
+      {suggestions.length > 0 && !isKeyboardVisible && (
         <ChipRow>
           {suggestions.map((suggestion) => (
             <Chip

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
 
 import { Column, Text } from "@/components/ui";
@@ -17,6 +17,8 @@ interface MessageListProps {
   messages: AssistantMessageResponse[];
   /** The message being sent, shown after the stored ones. */
   outgoing: ReactNode;
+  /** The reply that has just arrived. If it is taller than the list, its start is shown. */
+  newReplyId: string | undefined;
   isLoadingEarlier: boolean;
   onReachEarliest: () => void;
 }
@@ -24,24 +26,42 @@ interface MessageListProps {
 export function MessageList({
   messages,
   outgoing,
+  newReplyId,
   isLoadingEarlier,
   onReachEarliest,
 }: MessageListProps) {
   const { colors } = useTheme();
   const { formatRelativeDay, formatTime } = useFormatters();
   const listRef = useRef<FlatList<AssistantMessageResponse>>(null);
+  const viewportHeight = useRef(0);
+  const revealedReplyId = useRef<string>(undefined);
+  const [newestLayout, setNewestLayout] = useState<{ id: string; height: number }>();
   const hasOutgoing = Boolean(outgoing);
 
   useEffect(() => {
     if (hasOutgoing) listRef.current?.scrollToOffset({ offset: 0 });
   }, [hasOutgoing]);
 
+  useEffect(() => {
+    if (!newestLayout || newestLayout.id !== newReplyId) return;
+    if (revealedReplyId.current === newReplyId) return;
+    revealedReplyId.current = newReplyId;
+    const overflow = newestLayout.height + spacing.md - viewportHeight.current;
+    listRef.current?.scrollToOffset({ offset: Math.max(overflow, 0), animated: false });
+  }, [newestLayout, newReplyId]);
+
   function renderMessage({ item, index }: { item: AssistantMessageResponse; index: number }) {
     const previous = messages[index + 1];
     const hasTimestamp =
       !previous || Date.parse(item.createdAt) - Date.parse(previous.createdAt) > TIMESTAMP_GAP_MS;
     return (
-      <Column gap="sm" style={styles.item}>
+      <Column
+        gap="sm"
+        style={styles.item}
+        onLayout={({ nativeEvent }) => {
+          if (index === 0) setNewestLayout({ id: item.id, height: nativeEvent.layout.height });
+        }}
+      >
         {hasTimestamp && (
           <Text variant="micro" color="muted" align="center">
             {formatRelativeDay(item.createdAt)}, {formatTime(item.createdAt)}
@@ -62,6 +82,9 @@ export function MessageList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+      }}
       onEndReached={onReachEarliest}
       ListHeaderComponent={
         hasOutgoing ? (

@@ -12,8 +12,8 @@ import type { AssistantMessageResponse, Proposal } from "@/lib/api/schema";
 import { formatMoney } from "@/lib/money";
 
 import { AgreementPreview } from "./agreement-preview";
-import { FleetItemChangeRow, NewFleetItemRow, NewZoneRow } from "./proposal-rows";
-import { formatProposalTitle } from "./proposal-text";
+import { ChangeGroupRow, NewFleetItemRow, NewZoneRow } from "./proposal-rows";
+import { formatProposalTitle, groupFleetItemChanges } from "./proposal-text";
 
 const BADGES = {
   pending: { label: "Not saved yet", tone: "warning" },
@@ -58,9 +58,9 @@ export function ProposalCard({ messageId, proposal, status }: ProposalCardProps)
       )}
       {fleetItemChanges.length > 0 && (
         <ExpandableList
-          items={fleetItemChanges}
-          noun="craft"
-          renderItem={(change) => <FleetItemChangeRow change={change} formatPrice={formatPrice} />}
+          items={groupFleetItemChanges(fleetItemChanges, formatPrice)}
+          noun="changes"
+          renderItem={(group) => <ChangeGroupRow group={group} />}
         />
       )}
       {newZones.length > 0 && (

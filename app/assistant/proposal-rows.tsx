@@ -2,11 +2,11 @@ import { StyleSheet } from "react-native";
 
 import { Column, CraftTile, Icon, IconTile, ListRow, Row, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import type { FleetItemChange, ProposedFleetItem, ProposedZone } from "@/lib/api/schema";
+import type { ProposedFleetItem, ProposedZone } from "@/lib/api/schema";
 import { formatCount } from "@/lib/text";
 import { formatDuration } from "@/lib/time";
 
-import { listValueChanges, type ValueChange } from "./proposal-text";
+import type { ChangeGroup, ValueChange } from "./proposal-text";
 
 const TILE_SIZE = 40;
 
@@ -46,18 +46,13 @@ export function NewZoneRow({ zone, formatPrice }: PricedRowProps & { zone: Propo
   );
 }
 
-export function FleetItemChangeRow({
-  change,
-  formatPrice,
-}: PricedRowProps & { change: FleetItemChange }) {
+export function ChangeGroupRow({ group }: { group: ChangeGroup }) {
   return (
     <Row gap="md" align="flex-start" style={styles.changeRow}>
-      <CraftTile type={change.after.type} size={TILE_SIZE} />
+      <CraftTile type={group.type} size={TILE_SIZE} />
       <Column flex>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {change.after.name}
-        </Text>
-        {listValueChanges(change, formatPrice).map((valueChange) => (
+        <Text variant="bodyStrong">{group.names.join(", ")}</Text>
+        {group.valueChanges.map((valueChange) => (
           <ValueChangeRow key={valueChange.label} {...valueChange} />
         ))}
       </Column>

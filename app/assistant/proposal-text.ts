@@ -15,6 +15,12 @@ export interface ValueChange {
   after: string;
 }
 
+export interface ChangeGroup {
+  type: ProposedFleetItem["type"];
+  names: string[];
+  valueChanges: ValueChange[];
+}
+
 export function formatProposalTitle(proposal: Proposal): string {
   const { newFleetItems, fleetItemChanges, newZones, agreement } = proposal;
   return [
@@ -27,7 +33,7 @@ export function formatProposalTitle(proposal: Proposal): string {
     .join(" · ");
 }
 
-export function listValueChanges(
+function listValueChanges(
   { before, after }: FleetItemChange,
   formatPrice: (amount: string) => string,
 ): ValueChange[] {
@@ -46,4 +52,19 @@ export function listValueChanges(
   return [...describeValues(after)]
     .map(([label, value]) => ({ label, before: previousValues.get(label) ?? null, after: value }))
     .filter((change) => change.before !== change.after);
+}
+
+/** Merges the fleet items of one type whose before and after values are all equal. */
+export function groupFleetItemChanges(
+  changes: FleetItemChange[],
+  formatPrice: (amount: string) => string,
+): ChangeGroup[] {
+  const groups = new Map<string, ChangeGroup>();
+  for (const change of changes) {
+    const { type, name } = change.after;
+    const valueChanges = listValueChanges(change, formatPrice);
+    const key = JSON.stringify([type, valueChanges]);
+    groups.set(key, { type, valueChanges, names: [...(groups.get(key)?.names ?? []), name] });
+  }
+  return [...groups.values()];
 }

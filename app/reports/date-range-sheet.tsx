@@ -43,7 +43,7 @@ function DateRangeForm({
   ];
   return (
     <>
-      <ChipRow wrap>
+      <ChipRow>
         {shortcuts.map((shortcut) => (
           <Chip
             key={shortcut.label}

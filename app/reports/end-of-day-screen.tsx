@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import {
   Column,
@@ -9,7 +11,10 @@ import {
   Screen,
   SectionTitle,
   StackHeader,
+  useBottomInset,
+  useRefreshControl,
 } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-now";
 import { useEndOfDayQuery } from "@/hooks/use-reports";
@@ -25,6 +30,8 @@ import { HeadlineAmount, HeadlineSkeleton } from "./payments-overview";
 import { PeriodStepper } from "./period-stepper";
 import { createPeriod } from "./report-period";
 
+/** Keeps the over or short result visible between the focused field and the keyboard. */
+const RESULT_CLEARANCE = 110;
 const EMPTY_INPUT: CashCountInput = { openingText: "", countedText: "" };
 
 export function EndOfDayScreen() {
@@ -38,6 +45,8 @@ export function EndOfDayScreen() {
   const date = isOwner ? selectedDate : today;
   const dayQuery = useEndOfDayQuery(date);
   const day = dayQuery.data;
+  const refreshControl = useRefreshControl(dayQuery.refetch);
+  const bottomInset = useBottomInset();
   const input = inputsByDate[date] ?? EMPTY_INPUT;
   const count = calculateCashCount(input, day?.cash.netAmount ?? "0", formatters);
 
@@ -64,44 +73,51 @@ export function EndOfDayScreen() {
   );
 
   return (
-    <Screen
-      header={<StackHeader title="End of day" actions={shareButton} />}
-      onRefresh={dayQuery.refetch}
-    >
-      <HeaderCard>
-        <Column gap="md">
-          {isOwner && (
-            <>
-              <PeriodStepper
-                period={createPeriod("day", date)}
-                onChange={(period) => setSelectedDate(period.startDate)}
-                onPressLabel={() => void pickDate()}
-              />
-              <Divider />
-            </>
-          )}
-          <QueryState query={dayQuery} skeleton={<HeadlineSkeleton />}>
-            {({ cash }) => (
-              <HeadlineAmount
-                label={isOwner ? "Expected cash" : "Expected cash today"}
-                amount={cash.netAmount}
-                caption={describeCash(cash)}
-              />
+    <Screen header={<StackHeader title="End of day" actions={shareButton} />} scroll={false}>
+      <KeyboardAwareScrollView
+        refreshControl={refreshControl}
+        bottomOffset={RESULT_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
+      >
+        <HeaderCard>
+          <Column gap="md">
+            {isOwner && (
+              <>
+                <PeriodStepper
+                  period={createPeriod("day", date)}
+                  onChange={(period) => setSelectedDate(period.startDate)}
+                  onPressLabel={() => void pickDate()}
+                />
+                <Divider />
+              </>
             )}
-          </QueryState>
-        </Column>
-      </HeaderCard>
-      {day && (
-        <>
-          <SectionTitle title="Count the drawer" />
-          <CashCountCard
-            input={input}
-            count={count}
-            onChange={(nextInput) => setInputsByDate({ ...inputsByDate, [date]: nextInput })}
-          />
-          <EndOfDaySections day={day} />
-        </>
-      )}
+            <QueryState query={dayQuery} skeleton={<HeadlineSkeleton />}>
+              {({ cash }) => (
+                <HeadlineAmount
+                  label={isOwner ? "Expected cash" : "Expected cash today"}
+                  amount={cash.netAmount}
+                  caption={describeCash(cash)}
+                />
+              )}
+            </QueryState>
+          </Column>
+        </HeaderCard>
+        {day && (
+          <>
+            <SectionTitle title="Count the drawer" />
+            <CashCountCard
+              input={input}
+              count={count}
+              onChange={(nextInput) => setInputsByDate({ ...inputsByDate, [date]: nextInput })}
+            />
+            <EndOfDaySections day={day} />
+          </>
+        )}
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.gutter } });

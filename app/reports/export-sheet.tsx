@@ -21,12 +21,7 @@ interface ExportSheetProps {
 
 export function ExportSheet({ isOpen, period, onClose }: ExportSheetProps) {
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title="Export"
-      subtitle="CSV files for Excel, Numbers or your accountant"
-    >
+    <Sheet isOpen={isOpen} onClose={onClose} title="Export" subtitle="CSV files that open in Excel">
       <ExportOptions period={period} />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 from operator import attrgetter
 from typing import Any
 
@@ -81,8 +82,10 @@ def create_label_reader(column_name: str) -> CellReader:
 
 
 def define_exports(formatter: RegionalFormatter) -> dict[ExportKind, Export]:
+    format_phone = lru_cache(maxsize=10_000)(formatter.format_phone)
+
     def read_phone(row: Row[Any]) -> str:
-        return formatter.format_phone(row.phone)
+        return format_phone(row.phone)
 
     booking_readers: dict[str, CellReader] = {
         "Booking": attrgetter("number"),

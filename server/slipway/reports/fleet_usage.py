@@ -2,47 +2,38 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import DateTime, bindparam, case, cast, func, select
+from sqlalchemy import bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import TSTZMULTIRANGE, Range
 from sqlmodel import col
 
+from slipway.bookings.blocks import OCCUPIED_FROM, OCCUPIED_UNTIL, match_occupied_range
 from slipway.bookings.models import Booking, BookingLine
 from slipway.business.models import Business
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import convert_to_utc, count_minutes, get_date_bounds
 from slipway.core.money import round_money
-from slipway.core.queries import build_time_range
+from slipway.core.queries import build_time_range, inline_text
 from slipway.fleet.models import FleetItem
 from slipway.reports.periods import list_dates, match_period
 from slipway.reports.schemas import FleetItemUsage, FleetUsage
 
-TIMESTAMP = DateTime(timezone=True)
-PERIOD = build_time_range(
-    bindparam("starts_at", type_=TIMESTAMP), bindparam("ends_at", type_=TIMESTAMP)
-)
-STARTS_IN_PERIOD = match_period(col(BookingLine.starts_at))
-RENTED_RANGE = case(
-    (
-        col(BookingLine.state) == "returned",
-        build_time_range(BookingLine.checked_out_at, BookingLine.returned_at),
-    ),
-    else_=build_time_range(BookingLine.starts_at, BookingLine.ends_at),
-)
+# A line belongs to the period in which it took, or is due to take, its fleet item.
+STARTS_IN_PERIOD = match_period(OCCUPIED_FROM)
+RENTED_RANGES = func.range_agg(build_time_range(OCCUPIED_FROM, OCCUPIED_UNTIL))
 OPEN_RANGES = cast(bindparam("open_ranges", type_=TSTZMULTIRANGE), TSTZMULTIRANGE)
+PENDING_BOOKING_IDS = select(col(Booking.id)).where(col(Booking.status) == inline_text("pending"))
+# Joining each line to its booking instead makes the planner scan the whole line table.
 USAGE = (
     select(
         col(BookingLine.fleet_item_id),
         func.count().filter(STARTS_IN_PERIOD).label("rental_count"),
         func.sum(BookingLine.price).filter(STARTS_IN_PERIOD).label("revenue_amount"),
-        func.range_agg(RENTED_RANGE).op("*")(OPEN_RANGES).label("rented_ranges"),
+        RENTED_RANGES.op("*")(OPEN_RANGES).label("rented_ranges"),
     )
-    .join(Booking, col(Booking.id) == BookingLine.booking_id)
     .where(
-        match_tenant(Booking),
-        build_time_range(Booking.starts_at, Booking.ends_at).bool_op("&&")(PERIOD),
-        col(Booking.status) != "pending",
-        col(BookingLine.state) != "cancelled",
-        col(BookingLine.deleted_at).is_(None),
+        match_tenant(BookingLine),
+        match_occupied_range(bindparam("starts_at"), bindparam("ends_at")),
+        col(BookingLine.booking_id).not_in(PENDING_BOOKING_IDS),
     )
     .group_by(col(BookingLine.fleet_item_id))
     .subquery()
@@ -82,6 +73,7 @@ async def summarize_fleet_usage(
         SELECT_USAGE,
         starts_at=starts_at,
         ends_at=ends_at,
+        now=context.now,
         open_ranges=[Range(*interval) for interval in open_intervals],
     )
     fleet_items = []

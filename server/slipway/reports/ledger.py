@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Callable, Hashable, Sequence
 from datetime import date, datetime, timedelta
 from decimal import Decimal
-from typing import Any, TypeVar
+from typing import Any, NamedTuple, TypeVar
+from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Row, bindparam, func, select, union_all
+from sqlalchemy import ARRAY, DateTime, bindparam, func, select, union_all
 from sqlmodel import col
 
 from slipway.bookings.models import Booking
@@ -102,6 +103,18 @@ SELECT_ENTRIES = (
 )
 
 
+class Subtotal(NamedTuple):
+    """A row of `SELECT_SUBTOTALS`. Its fields read several times faster than a `Row`'s."""
+
+    bucket_number: int
+    kind: str
+    method: PaymentMethod
+    staff_id: UUID | None
+    amount: Decimal
+    entry_count: int
+    staff_name: str | None
+
+
 async def summarize_ledger(
     context: BusinessContext, start_date: date, end_date: date, method: PaymentMethod | None = None
 ) -> LedgerSummary:
@@ -111,7 +124,7 @@ async def summarize_ledger(
     result = await context.execute(
         SELECT_SUBTOTALS, starts_at=starts_at, ends_at=ends_at, bucket_starts=bucket_starts
     )
-    rows = [row for row in result if method in (None, row.method)]
+    rows = [row for row in map(Subtotal._make, result.all()) if method in (None, row.method)]
     rows_by_bucket = group_rows(rows, lambda row: row.bucket_number)
     by_method = [
         MethodTotals(method=key, **add_rows(group, currency))
@@ -155,15 +168,15 @@ def build_buckets(
 
 
 def group_rows(
-    rows: Sequence[Row[Any]], get_key: Callable[[Row[Any]], KeyT]
-) -> defaultdict[KeyT, list[Row[Any]]]:
+    rows: Sequence[Subtotal], get_key: Callable[[Subtotal], KeyT]
+) -> defaultdict[KeyT, list[Subtotal]]:
     groups = defaultdict(list)
     for row in rows:
         groups[get_key(row)].append(row)
     return groups
 
 
-def add_rows(rows: Sequence[Row[Any]], currency: str) -> dict[str, Any]:
+def add_rows(rows: Sequence[Subtotal], currency: str) -> dict[str, Any]:
     """Return the fields of `LedgerTotals` for rows of `SELECT_SUBTOTALS`."""
     amounts = dict.fromkeys(("payment", "refund"), round_money(Decimal(0), currency))
     counts = dict.fromkeys(amounts, 0)
