@@ -38,7 +38,7 @@ test("opens the invoice by a link that needs no session", async ({
 
   await expect(page.getByTestId("document-preview")).toContainText("INV-000001");
   const [call] = await getDeviceCalls(page);
-  const response = await request.get(/http\S+/.exec(call?.argument ?? "")?.[0] ?? "");
+  const response = await request.get(call?.argument ?? "");
   expect(response.headers()["content-type"]).toBe("application/pdf");
 });
 
@@ -93,7 +93,7 @@ test("puts saved business details and a logo on the invoice", async ({
   await pressButton(page, "Add business details");
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Add logo");
-  await (await fileChooser).setFiles("assets/icon.png");
+  await (await fileChooser).setFiles("assets/images/icon.png");
   await page.getByRole("button", { name: "Change logo" }).waitFor();
   await page.getByLabel("Address", { exact: true }).fill("12 Marina Way");
 
