@@ -97,7 +97,7 @@ export function CustomersScreen({ navigation }: ScreenProps<"Customers">) {
                 <ListRow
                   leading={<Avatar name={name} />}
                   title={name}
-                  subtitle={`${formatPhone(phone)} · ${formatCount(rentalCount, "rental")}`}
+                  subtitle={`${formatPhone(phone)} · ${rentalCount > 0 ? formatCount(rentalCount, "rental") : "No rentals"}`}
                   onPress={() => navigation.navigate("CustomerDetail", { customerId: id })}
                 />
               </Card>

@@ -31,6 +31,7 @@ export function FleetItemCard({ fleetItem, state }: FleetItemCardProps) {
   const { formatMoney } = useFormatters();
   const onlineToggle = useOnlineToggle(fleetItem);
   const { id, name, type, capacity, hourlyPrice } = fleetItem;
+  const shownLabel = fleetItem.status === "active" ? "Online" : "Paused";
   const isRetired = state.kind === "retired";
 
   return (
@@ -61,7 +62,7 @@ export function FleetItemCard({ fleetItem, state }: FleetItemCardProps) {
               {state.detail}
             </Text>
             <Text aria-hidden variant="caption" color="muted">
-              {fleetItem.showOnline ? "Online" : "Hidden"}
+              {fleetItem.showOnline ? shownLabel : "Hidden"}
             </Text>
             <Switch key={id} label={`Show ${name} online`} {...onlineToggle} />
           </Row>

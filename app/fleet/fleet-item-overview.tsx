@@ -55,15 +55,17 @@ export function FleetItemOverview({ fleetItem }: { fleetItem: FleetItem }) {
       <HeaderCard>
         <Row gap="md">
           <CraftTile type={type} size={56} />
-          <Column flex>
-            <Text role="heading" variant="title">
+          <Column flex gap="xs">
+            <Text role="heading" variant="title" numberOfLines={3}>
               {name}
             </Text>
-            <Text variant="caption" color="muted">
-              {formatCount(capacity, "rider")} · {formatCount(standardVestCount, "vest")}
-            </Text>
+            <Row wrap gap="sm">
+              <Badge label={state.label} tone={state.tone} />
+              <Text variant="caption" color="muted">
+                {formatCount(capacity, "rider")} · {formatCount(standardVestCount, "vest")}
+              </Text>
+            </Row>
           </Column>
-          <Badge label={state.label} tone={state.tone} />
         </Row>
         <StatusControl
           value={pendingStatus ?? status}

@@ -59,6 +59,6 @@ export function Waves({ height = 72 }: { height?: number }) {
 
 const styles = StyleSheet.create({
   frame: { width: SIZE, height: SIZE },
-  subject: { position: "absolute", top: 34, right: 0, left: 0, alignItems: "center" },
-  icon: { marginTop: 4, marginRight: 6 },
+  subject: { position: "absolute", top: 39, right: 0, left: 0, alignItems: "center" },
+  icon: { marginRight: 6 },
 });

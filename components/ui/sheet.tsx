@@ -7,7 +7,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -91,6 +91,7 @@ function OpenSheet({
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -127,6 +128,15 @@ function OpenSheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function Container({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 

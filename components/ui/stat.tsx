@@ -9,6 +9,9 @@ import { Icon, type IconName } from "./icon";
 import { Row } from "./layout";
 import { Text } from "./text";
 
+/** The most characters that fit in one row at the large size on a 360-point screen. */
+const MAX_LARGE_CHARACTER_COUNT = 16;
+
 interface Stat {
   label: string;
   value: string | number;
@@ -18,13 +21,15 @@ interface Stat {
 /** Divided row of figures. Cells grow with their content so that a long amount is not cut. */
 export function StatRow({ stats }: { stats: Stat[] }) {
   const styles = useStyles();
+  const characterCount = stats.map(({ value }) => value).join("").length;
+  const valueVariant = characterCount > MAX_LARGE_CHARACTER_COUNT ? "cardTitle" : "title";
   return (
     <Row gap="xs" align="stretch" style={styles.row}>
       {stats.map(({ label, value, color }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.separator} />}
           <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.cell}>
-            <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant={valueVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </Text>
             <Text variant="caption" color="muted" align="center">
