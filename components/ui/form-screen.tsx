@@ -14,7 +14,9 @@ import { FormReadOnlyContext } from "./field";
 import { StackHeader, type StackHeaderProps } from "./header";
 import { ActionBar, Screen, useBottomInset } from "./screen";
 
-interface FormScreenProps extends Omit<StackHeaderProps, "children"> {
+interface FormScreenProps extends Partial<Omit<StackHeaderProps, "children">> {
+  /** Replaces the default `StackHeader`. */
+  header?: ReactNode;
   children: ReactNode;
   submitLabel?: string;
   onSubmit?: () => unknown;
@@ -44,6 +46,8 @@ export function FormScreen({
   isReadOnly = false,
   scrollEnabled,
   scrollRef,
+  header,
+  title = "",
   leading = "close",
   ...headerProps
 }: FormScreenProps) {
@@ -78,7 +82,7 @@ export function FormScreen({
   return (
     <Screen
       scroll={false}
-      header={<StackHeader leading={leading} {...headerProps} />}
+      header={header ?? <StackHeader title={title} leading={leading} {...headerProps} />}
       footer={actionBar}
     >
       <KeyboardAwareScrollView
