@@ -42,3 +42,17 @@ export function useAlternativesQuery(body: QuoteRequest) {
     queryFn: ({ signal }) => unwrapResponse(api.POST("/bookings/alternatives", { body, signal })),
   });
 }
+
+/** The ID of the zone that lists `postcode`, or null. Idle for a blank `postcode`. */
+export function useZoneMatchQuery(postcode: string) {
+  return useQuery({
+    queryKey: ["availability", "zone", postcode],
+    queryFn: postcode
+      ? ({ signal }) =>
+          unwrapResponse(
+            api.GET("/delivery-zones/match", { params: { query: { postcode } }, signal }),
+          )
+      : skipToken,
+    select: (match) => match.zoneId,
+  });
+}

@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { BookingFormScreen } from "./booking-form-screen";
+
+export const routes: FeatureRoutes = { modals: { BookingForm: BookingFormScreen } };

@@ -13,7 +13,10 @@ from slipway.core.schemas import Timestamp
 from slipway.fleet.models import DurationMinutes
 from slipway.reservations import alternatives, fleet_availability
 from slipway.reservations import search as booking_search
-from slipway.reservations.schemas import BookingAlternatives, FleetItemAvailability
+from slipway.reservations.schemas import BookingAlternatives, FleetItemAvailability, ZoneMatch
+from slipway.zones.models import DeliveryZone
+from slipway.zones.postcodes import index_zones_by_postcode, normalize_postcode
+from slipway.zones.schemas import Postcode
 
 router = APIRouter(tags=["reservations"])
 
@@ -45,3 +48,11 @@ async def find_booking_alternatives(
 @router.get("/bookings/search")
 async def search_bookings(context: StaffContext, search: SearchText) -> list[BookingSummary]:
     return await booking_search.search_bookings(context, search)
+
+
+@router.get("/delivery-zones/match")
+async def match_delivery_zone(context: StaffContext, postcode: Postcode) -> ZoneMatch:
+    country = context.business.country
+    zones = index_zones_by_postcode(await context.list_records(DeliveryZone), country)
+    zone = zones.get(normalize_postcode(postcode, country))
+    return ZoneMatch(zone_id=zone.id if zone else None)

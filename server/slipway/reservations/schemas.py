@@ -29,3 +29,8 @@ class BookingAlternatives(ApiModel):
     replacements: list[Replacement]
     # Starts of the first line at which every line is free, nearest first.
     start_times: list[datetime]
+
+
+class ZoneMatch(ApiModel):
+    # None for a postcode outside the delivery area.
+    zone_id: UUID | None

@@ -9,4 +9,5 @@ async def build_access_cases(owner, jet_ski, booking):
         AccessCase("list_fleet_availability", availability_url, "staff", True),
         AccessCase("find_booking_alternatives", "/bookings/alternatives", "staff", True, request),
         AccessCase("search_bookings", "/bookings/search?search=elena", "staff"),
+        AccessCase("match_delivery_zone", "/delivery-zones/match?postcode=33141", "staff"),
     ]

@@ -1,0 +1,88 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { CraftIcon, Icon, Row, Skeleton, Text, Touchable } from "@/components/ui";
+import { radii, spacing } from "@/constants/theme";
+import type { FleetItem } from "@/hooks/use-fleet-items";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+interface FleetTileProps {
+  fleetItem: FleetItem;
+  /** The price, or why the item is busy. Undefined while it loads. */
+  caption: string | undefined;
+  isBusy: boolean;
+  isSelected: boolean;
+  hasConflict: boolean;
+  disabled: boolean;
+  onToggle: (fleetItemId: string) => void;
+}
+
+export const FleetTile = memo(function FleetTile({
+  fleetItem,
+  caption,
+  isBusy,
+  isSelected,
+  hasConflict,
+  disabled,
+  onToggle,
+}: FleetTileProps) {
+  const styles = useStyles();
+  const isMuted = isBusy && !isSelected;
+  const tone = hasConflict ? "error" : "primary";
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        role="checkbox"
+        label={caption ? `${fleetItem.name}, ${caption}` : fleetItem.name}
+        aria-checked={isSelected}
+        disabled={disabled}
+        onPress={() => onToggle(fleetItem.id)}
+        style={[
+          styles.tile,
+          isMuted && styles.busy,
+          isSelected && styles.selected,
+          hasConflict && styles.conflicting,
+        ]}
+      >
+        <Row justify="space-between" align="flex-start">
+          <CraftIcon type={fleetItem.type} size={32} color={isMuted ? "placeholder" : tone} />
+          {isSelected && (
+            <Icon name={hasConflict ? "alert-circle" : "check-circle"} size={20} color={tone} />
+          )}
+        </Row>
+        <Text variant="label" color={isMuted ? "muted" : "foreground"} numberOfLines={2}>
+          {fleetItem.name}
+        </Text>
+        {caption === undefined ? (
+          <View style={styles.captionSkeleton}>
+            <Skeleton width={40} height={12} />
+          </View>
+        ) : (
+          <Text variant="caption" color={hasConflict ? "error" : "muted"} style={styles.caption}>
+            {caption}
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { width: "33.33%", padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+    paddingLeft: 9,
+    paddingRight: 5,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  busy: { borderStyle: "dashed", backgroundColor: colors.background },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  conflicting: { borderColor: colors.error, backgroundColor: colors.errorTint },
+  caption: { fontSize: 12 },
+  captionSkeleton: { paddingVertical: 3 },
+}));
