@@ -79,13 +79,16 @@ async def create_online_booking(
     body: OnlineBookingCreate,
 ) -> OnlineBookingDetail:
     """The booking is pending if it needs a deposit, and otherwise confirmed."""
+    online_booking: OnlineBooking | None = None
 
     async def write() -> CreatedRecord:
+        nonlocal online_booking
         online_booking = await creation.create_online_booking(context, body, client_address)
         return CreatedRecord(id=online_booking.id)
 
     created = await idempotency.run_once(context, body, CreatedRecord, write)
-    online_booking = await context.get_record(OnlineBooking, created.id)
+    # A replay answers with the booking's current state, since it may have expired or been paid.
+    online_booking = online_booking or await context.get_record(OnlineBooking, created.id)
     return await read_online_booking_detail(context, online_booking)
 
 

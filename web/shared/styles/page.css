@@ -81,6 +81,7 @@
 
 .action-bar > .button {
   flex: 1 1 8rem;
+  scroll-margin: 0;
 }
 
 .submit-error {

@@ -1,5 +1,5 @@
 import type { ComponentChildren } from "preact";
-import { useState } from "preact/hooks";
+import { useEffect, useState } from "preact/hooks";
 
 import { hasErrorCode } from "../../shared/api";
 import { Button } from "../../shared/button";
@@ -18,6 +18,8 @@ import { describeWidgetError } from "../errors";
 import { CancellationTerms } from "../parts/cancellation-terms";
 import { HoldCountdown } from "../parts/hold-countdown";
 import { DueRows, PriceSummary } from "../parts/price-summary";
+
+const LATE_DECLINE_MESSAGE = "That payment didn’t go through. Try again, or use another card.";
 
 type DepositStepProps = {
   config: WidgetConfig;
@@ -40,6 +42,12 @@ export function DepositStep({
   const [errors, setErrors] = useState<CardErrors>({});
   const [submitError, setSubmitError] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
+
+  // This step stays mounted after processing only if the charge was declined.
+  const { isPaymentProcessing } = booking;
+  useEffect(() => {
+    if (isPaymentProcessing) return () => setSubmitError(LATE_DECLINE_MESSAGE);
+  }, [isPaymentProcessing]);
 
   async function handleError(error: unknown) {
     const rejectedFields = describeRejectedCardFields(error);
@@ -66,12 +74,8 @@ export function DepositStep({
       onSubmit={handleSubmit}
       actions={
         <>
-          <SubmitError message={booking.isPaymentProcessing ? undefined : submitError} />
-          <Button
-            type="submit"
-            icon={lockIcon}
-            isLoading={isSubmitting || booking.isPaymentProcessing}
-          >
+          <SubmitError message={isPaymentProcessing ? undefined : submitError} />
+          <Button type="submit" icon={lockIcon} isLoading={isSubmitting || isPaymentProcessing}>
             Pay {formatMoney(booking.depositAmount, config.currency)} deposit
           </Button>
         </>
@@ -80,7 +84,7 @@ export function DepositStep({
       {notice}
       <div className="columns">
         <div className="stack">
-          {booking.isPaymentProcessing ? (
+          {isPaymentProcessing ? (
             <Notice title="Your payment is being processed.">
               This page updates by itself, and we’ll email you once it goes through.
             </Notice>
@@ -88,7 +92,14 @@ export function DepositStep({
             <HoldCountdown expiresInSeconds={booking.expiresInSeconds ?? 0} onExpire={refresh} />
           )}
           <Card title="Pay by card">
-            <CardFields values={values} errors={errors} onChange={setValues} />
+            <CardFields
+              values={values}
+              errors={errors}
+              onChange={(next) => {
+                setErrors({});
+                setValues(next);
+              }}
+            />
           </Card>
         </div>
         <div className="stack">

@@ -81,7 +81,6 @@
 /* The frame does not scroll; the embed script reports how much of it is below the fold. */
 .is-embedded .action-bar {
   bottom: min(var(--hidden-height, 0px), 100vh - 280px);
-  transition: bottom 0.12s ease-out;
 }
 
 @media (min-width: 720px) {
