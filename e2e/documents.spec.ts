@@ -9,6 +9,11 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
+async function openInvoice(page: Page) {
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, "Invoice");
+}
+
 async function createBooking(business: TestBusiness, email: string | null) {
   const jetSki = await business.createFleetItem();
   return business.createBooking({
@@ -31,8 +36,7 @@ test("opens the invoice by a link that needs no session", async ({
 }) => {
   await createBooking(business, null);
   await openApp();
-  await pressButton(page, /Elena Sousa/);
-  await pressButton(page, "Invoice");
+  await openInvoice(page);
 
   await pressButton(page, "Print PDF");
 
@@ -46,8 +50,7 @@ test("corrects a rejected address, resends and saves it", async ({ page, busines
   const email = createUniqueEmail("elena");
   const booking = await createBooking(business, "elena@rejected.example.com");
   await openApp();
-  await pressButton(page, /Elena Sousa/);
-  await pressButton(page, "Invoice");
+  await openInvoice(page);
   await pressButton(page, "Email invoice");
   await pressButton(page, "Send invoice");
 
@@ -88,8 +91,7 @@ test("puts saved business details and a logo on the invoice", async ({
 }) => {
   await createBooking(business, null);
   await openApp();
-  await pressButton(page, /Elena Sousa/);
-  await pressButton(page, "Invoice");
+  await openInvoice(page);
   await pressButton(page, "Add business details");
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Add logo");

@@ -6,8 +6,7 @@ import type { Formatters } from "@/lib/formatters";
 
 import { getStoredLogo, type Logo } from "./logo-tile";
 
-export const MAX_ADDRESS_LENGTH = 200;
-export const MAX_TAX_ID_LENGTH = 60;
+export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_FOOTER_LENGTH = 500;
 
 export function createBusinessDetailsSchema({ parsePhone }: Formatters) {

@@ -21,9 +21,8 @@ import { MAX_NAME_LENGTH } from "@/lib/form-schemas";
 import {
   createBusinessDetailsSchema,
   getDefaultValues,
-  MAX_ADDRESS_LENGTH,
   MAX_FOOTER_LENGTH,
-  MAX_TAX_ID_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
   type BusinessDetailsOutput,
   type BusinessDetailsValues,
 } from "./business-details-form";
@@ -89,7 +88,7 @@ export function BusinessDetailsScreen() {
         multiline
         autoCapitalize="words"
         autoComplete="street-address"
-        maxLength={MAX_ADDRESS_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <FormPhoneField control={control} name="phone" label="Phone" />
       <FormEmailField
@@ -105,7 +104,7 @@ export function BusinessDetailsScreen() {
         hint="Your EIN, VAT or GST number, if you have one."
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={MAX_TAX_ID_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <FormTextField
         control={control}

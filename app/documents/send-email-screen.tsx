@@ -113,7 +113,7 @@ function SendEmailForm({ booking, initialKind, failedMessage }: SendEmailFormPro
         />
         {isNewAddress && (
           <Checkbox
-            label={`Save as ${customer.name}’s address`}
+            label="Save as this customer’s address"
             value={shouldSave}
             onChange={setShouldSave}
           />

@@ -148,6 +148,19 @@ async def test_cancelled_booking_is_invoiced_for_its_fee_only(owner, jet_ski):
     assert "Spark 1" not in text
 
 
+async def test_items_add_up_to_the_booking_total_after_a_line_is_dropped(owner, jet_ski):
+    kayak = await owner.create_fleet_item(name="Kayak", hourlyPrice="25")
+    booking = await owner.create_booking(jet_ski, kayak)
+    edit = build_edit(booking)
+    read_json(
+        await owner.put(f"/bookings/{booking['id']}", json=edit | {"lines": edit["lines"][1:]})
+    )
+
+    text = await read_invoice_text(owner, booking)
+
+    assert "Amount Kayak July 10, 10:00 AM – 11:00 AM 1 h $25.00 Subtotal $25.00" in text
+
+
 async def test_discount_is_a_negative_item_inside_the_subtotal(owner, booking):
     await add_adjustment(owner, booking, "discount", "15", "Regular")
 
