@@ -5,8 +5,9 @@ import type { PdfLink } from "@/lib/api/schema";
 
 export type DocumentKind = "invoice" | "receipt";
 
-/** `id` is the booking's ID, except for an earlier invoice, where it is the invoice's. */
-export type PdfSource = { kind: DocumentKind | "earlierInvoice"; id: string } | { kind: "sample" };
+/** `id` is the booking's ID for a `DocumentKind`, and otherwise the invoice's or the waiver's. */
+export type PdfSource =
+  { kind: DocumentKind | "earlierInvoice" | "waiver"; id: string } | { kind: "sample" };
 
 const DOCUMENTS_KEY = ["bookings", "documents"] as const;
 
@@ -37,6 +38,8 @@ function requestPdfLink(source: PdfSource): Promise<PdfLink> {
       return unwrapResponse(api.GET("/bookings/{id}/receipt/link", { params }));
     case "earlierInvoice":
       return unwrapResponse(api.GET("/invoices/{id}/link", { params }));
+    case "waiver":
+      return unwrapResponse(api.GET("/waivers/{id}/pdf-link", { params }));
   }
 }
 
