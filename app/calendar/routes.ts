@@ -1,3 +1,5 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { CalendarScreen } from "./calendar-screen";
+
+export const routes: FeatureRoutes = { tabs: { Calendar: CalendarScreen } };

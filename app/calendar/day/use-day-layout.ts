@@ -1,0 +1,33 @@
+import { useMemo } from "react";
+
+import { useNow } from "@/hooks/use-now";
+import { useBusiness } from "@/hooks/use-session";
+import type { CalendarDay } from "@/lib/api/schema";
+
+import { buildBusinessDay } from "../layout/business-day";
+import { calculateDayLayout, listLineSpans } from "../layout/day-layout";
+import { toTimeSpan } from "../layout/occupancy";
+import { getDayAxis } from "../layout/time-axis";
+
+export type DayLayout = ReturnType<typeof useDayLayout>;
+
+const EMPTY_DAY: CalendarDay = { lines: [], periods: [] };
+
+export function useDayLayout(date: string, { lines, periods }: CalendarDay = EMPTY_DAY) {
+  const business = useBusiness();
+  const nowMs = useNow().toMillis();
+  const day = useMemo(() => buildBusinessDay(date, business), [date, business]);
+  const spans = useMemo(() => listLineSpans(lines, nowMs), [lines, nowMs]);
+
+  const { startMs, endMs } = getDayAxis(day, [
+    ...spans,
+    ...periods.map(toTimeSpan),
+    { startMs: nowMs, endMs: nowMs },
+  ]);
+  const axis = useMemo(() => ({ startMs, endMs }), [startMs, endMs]);
+  const lanes = useMemo(
+    () => calculateDayLayout(spans, axis, business.bufferMinutes),
+    [spans, axis, business.bufferMinutes],
+  );
+  return { day, axis, spans, lanes, periods, nowMs };
+}
