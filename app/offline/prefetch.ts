@@ -1,6 +1,7 @@
 import { replaceEqualDeep, type QueryClient } from "@tanstack/react-query";
 
 import { getBookingListQueryOptions } from "@/hooks/use-bookings";
+import { prefetchCalendar } from "@/hooks/use-calendar";
 import { api, unwrapResponse } from "@/lib/api/client";
 import { getBookingDetailKey } from "@/lib/booking-cache";
 import { addDays } from "@/lib/time";
@@ -26,6 +27,7 @@ async function prefetchBookingDetails(queryClient: QueryClient, today: string): 
 export async function prefetchOfflineData(queryClient: QueryClient, today: string): Promise<void> {
   await Promise.all([
     prefetchBookingDetails(queryClient, today),
+    prefetchCalendar(queryClient, today),
     // Tomorrow's list is what Today shows after midnight.
     ...[today, addDays(today, 1)].map((date) =>
       queryClient.fetchQuery(getBookingListQueryOptions(date, date)),

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryClient, QueryObserver } from "@tanstack/react-query";
 
 import { POLL_INTERVAL_MS, pollChanges } from "@/lib/offline/change-poller";
 import { mockApi, networkFailure } from "@/test/mock-api";
@@ -56,4 +56,19 @@ test("goes offline after two lost polls, and online after an answer", async () =
   mockApi.GET("/changes", { revision: 1 });
   await runNextPoll();
   expect(onlineManager.isOnline()).toBe(true);
+});
+
+test("keeps polling during a slow refetch without restarting it", async () => {
+  const queryFn = jest.fn(() => new Promise<never>(() => {}));
+  new QueryObserver(queryClient, {
+    queryKey: ["bookings"],
+    queryFn,
+    staleTime: Infinity,
+  }).subscribe(() => {});
+  mockApi.GET("/changes", { revision: 2 });
+  await runNextPoll();
+  const getChanges = mockApi.GET("/changes", { revision: 3 });
+  await runNextPoll();
+  expect(getChanges).toHaveBeenCalledTimes(1);
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

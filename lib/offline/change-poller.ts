@@ -16,23 +16,31 @@ const OFFLINE_FAILURE_COUNT = 2;
 export function pollChanges(queryClient: QueryClient, onChange: () => void): () => void {
   const controller = new AbortController();
   let knownRevision: number | undefined;
+  let isRefetching = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function refetchLiveQueries(revision: number): Promise<void> {
+    // The first revision arrives with the screens' own first requests, which are left to finish.
+    const cancelRefetch = knownRevision !== undefined;
+    knownRevision = revision;
+    isRefetching = true;
+    await queryClient.invalidateQueries(
+      { predicate: ({ meta }) => meta?.isLive !== false },
+      { cancelRefetch },
+    );
+    isRefetching = false;
+    onChange();
+  }
 
   async function checkRevision(): Promise<void> {
     const { revision } = await unwrapResponse(api.GET("/changes", { signal: controller.signal }));
     failureCount = 0;
     onlineManager.setOnline(true);
-    // A refetch during a mutation would undo its optimistic update; the next poll catches up.
-    if (revision === knownRevision || queryClient.isMutating() > 0) return;
-
-    const isFirstRevision = knownRevision === undefined;
-    knownRevision = revision;
-    await queryClient.invalidateQueries(
-      { predicate: ({ meta }) => meta?.isLive !== false },
-      { cancelRefetch: !isFirstRevision },
-    );
-    onChange();
+    // A refetch during a mutation would undo its optimistic update, and restarting a slow refetch
+    // could keep it from ever finishing. A later poll catches up.
+    const isBusy = isRefetching || queryClient.isMutating() > 0;
+    if (revision !== knownRevision && !isBusy) void refetchLiveQueries(revision);
   }
 
   function handleError(error: unknown): void {
