@@ -1,3 +1,16 @@
 import type { FeatureRoutes } from "@/app/navigation/types";
 
-export const routes: FeatureRoutes = {};
+import { SignWaiverScreen } from "./signing/sign-waiver-screen";
+import { WaiverTemplateScreen } from "./template/waiver-template-screen";
+import { WaiverDetailScreen } from "./waiver-detail-screen";
+
+declare module "@/app/navigation/types" {
+  interface StackParams {
+    WaiverDetail: { waiverId: string };
+  }
+}
+
+export const routes: FeatureRoutes = {
+  screens: { WaiverDetail: WaiverDetailScreen },
+  modals: { SignWaiver: SignWaiverScreen, WaiverTemplate: WaiverTemplateScreen },
+};

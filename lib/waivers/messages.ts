@@ -45,10 +45,15 @@ export function describeFleetItems(form: WaiverForm): string {
   return form.fleetItems.map((fleetItem) => fleetItem.name).join(", ");
 }
 
-export function countMissingWaivers(
-  counts: Pick<WaiverForm, "riderCount" | "signedWaiverCount">,
-): number {
-  return Math.max(0, counts.riderCount - counts.signedWaiverCount);
+type RiderCounts = Pick<WaiverForm, "riderCount" | "signedWaiverCount">;
+
+export function countMissingWaivers({ riderCount, signedWaiverCount }: RiderCounts): number {
+  return Math.max(0, riderCount - signedWaiverCount);
+}
+
+/** More riders than were booked may sign. */
+export function describeSignedCount({ riderCount, signedWaiverCount }: RiderCounts): string {
+  return `${signedWaiverCount} of ${Math.max(riderCount, signedWaiverCount)} signed`;
 }
 
 export function describeProgress(form: WaiverForm): string {

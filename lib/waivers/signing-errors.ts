@@ -1,5 +1,5 @@
 import type { Agreement, FieldError } from "../api/schema";
-import { describeDeclineReason } from "../card-entry";
+import { describeDeclineReason } from "../card-declines";
 
 import { FALLBACK_SUBMIT_MESSAGE, FIELD_MESSAGES, SUBMIT_MESSAGES } from "./messages";
 import { UNSIGNED, type SigningState, type SigningStep } from "./signing-state";
@@ -37,7 +37,8 @@ export function showRequestError(state: SigningState, body: ErrorBody): Partial<
   }
 
   const [field] = (body.fields ?? []) as FieldError[];
-  if (field?.path.startsWith("card.")) return { submitError: describeDeclineReason("invalid_card") };
+  if (field?.path.startsWith("card."))
+    return { submitError: describeDeclineReason("invalid_card") };
   const step = STEPS_BY_PATH[field?.path.split(".")[0] ?? ""];
   if (!field || !step) return { submitError: SUBMIT_MESSAGES[code] ?? FALLBACK_SUBMIT_MESSAGE };
   const message = FIELD_MESSAGES[field.type] ?? "Check this and try again.";

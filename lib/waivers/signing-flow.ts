@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type {
   Agreement,
   CardInput,
+  SignaturePoint,
   WaiverConfirmation,
   WaiverCreate,
   WaiverForm,
@@ -69,11 +70,16 @@ export class SigningFlow {
     });
   };
 
+  addStroke = (stroke: SignaturePoint[]): void =>
+    this.setValues({ signature: [...this.state.values.signature, stroke] });
+
   addMinor = (): void => this.setValues({ minors: [...this.state.values.minors, EMPTY_PERSON] });
 
   updateMinor = (index: number, minor: PersonValues): void => {
     const { minors } = this.state.values;
-    this.setValues({ minors: minors.map((other, position) => (position === index ? minor : other)) });
+    this.setValues({
+      minors: minors.map((other, position) => (position === index ? minor : other)),
+    });
   };
 
   removeMinor = (index: number): void => {

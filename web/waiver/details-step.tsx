@@ -1,4 +1,4 @@
-import { describeFleetItems } from "../../lib/waivers/messages";
+import { describeFleetItems, describeSignedCount } from "../../lib/waivers/messages";
 import { MAX_MINOR_COUNT, PARTY_MODE_OPTIONS, RELATIONSHIP_OPTIONS } from "../../lib/waivers/party";
 import type { StepProps } from "../../lib/waivers/signing-flow";
 import { isGuardianNeeded } from "../../lib/waivers/signing-state";
@@ -21,8 +21,7 @@ export function DetailsStep({ flow, state }: StepProps) {
           <div className="grow">
             <h2>{describeFleetItems(form)}</h2>
             <p className="caption">
-              {form.rentalTime} · {form.signedWaiverCount} of{" "}
-              {Math.max(form.riderCount, form.signedWaiverCount)} signed
+              {form.rentalTime} · {describeSignedCount(form)}
             </p>
           </div>
         </div>

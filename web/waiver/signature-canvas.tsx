@@ -34,7 +34,9 @@ export function SignatureCanvas({ signerName, strokes, error, onChange }: Signat
     });
     pad.addEventListener("endStroke", () => latestPropsRef.current.onChange(readStrokes(pad)));
     // Resizing a canvas erases it, as when the phone is rotated.
-    const observer = new ResizeObserver(() => redrawPad(pad, canvas, latestPropsRef.current.strokes));
+    const observer = new ResizeObserver(() =>
+      redrawPad(pad, canvas, latestPropsRef.current.strokes),
+    );
     observer.observe(canvas);
     padRef.current = pad;
     return () => {
