@@ -25,7 +25,7 @@ export function WaiverDetailScreen({ route }: ScreenProps<"WaiverDetail">) {
   const { waiverId } = route.params;
   const waiverQuery = useWaiverQuery(waiverId);
   const { pendingAction, runAction } = usePdfActions();
-  const source = { kind: "waiver", waiverId } as const;
+  const source = { kind: "waiver", id: waiverId } as const;
 
   const printButton = waiverQuery.data && (
     <IconButton

@@ -16,7 +16,7 @@ type SignatureCanvasProps = {
 export function SignatureCanvas({ signerName, strokes, error, onChange }: SignatureCanvasProps) {
   const errorId = useId();
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const padRef = useRef<SignaturePad>();
+  const padRef = useRef<SignaturePad>(null);
   const latestPropsRef = useRef({ strokes, onChange });
 
   useLayoutEffect(() => {
