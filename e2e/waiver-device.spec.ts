@@ -16,7 +16,7 @@ print(json.dumps({"text": text, "imageCount": sum(len(page.images) for page in p
 `;
 
 function readPdf(content: Buffer): { text: string; imageCount: number } {
-  const options = { input: content, encoding: "utf8" } as const;
+  const options = { input: content, encoding: "utf8", stdio: "pipe" } as const;
   return JSON.parse(execFileSync("server/.venv/bin/python", ["-c", READ_PDF_SCRIPT], options));
 }
 
