@@ -157,3 +157,47 @@ test("shows a rejected phone number at its field", async ({ business, openWidget
   await expect(widget.root.getByLabel("Phone")).toHaveAccessibleDescription(/Check this number/);
   await expect(widget.root.getByLabel("Phone")).toBeFocused();
 });
+
+test("returns to the times when the countdown ends on a released booking", async ({
+  page,
+  business,
+  openWidget,
+}) => {
+  await business.createFleetItem();
+  await page.route("**/public/**/bookings", async (route) => {
+    const booking = await (await route.fetch()).json();
+    await page.request.post(`${route.request().url()}/${booking.token}/release`);
+    await route.fulfill({ json: { ...booking, expiresInSeconds: 1 } });
+  });
+  const widget = await openWidget();
+  await widget.goToDetails();
+
+  await widget.pressButton("Continue");
+
+  await expect(widget.root.getByRole("alert")).toContainText("Your time is no longer held");
+  await expect(widget.root.getByRole("radio", { name: "10:00 AM" })).toBeChecked();
+});
+
+test("reports a charge that is declined after a gateway timeout", async ({
+  page,
+  business,
+  openWidget,
+}) => {
+  await business.createFleetItem();
+  await page.route("**/deposit", async (route) => {
+    const response = await page.request.get(
+      route
+        .request()
+        .url()
+        .replace(/\/deposit$/, ""),
+    );
+    await route.fulfill({ json: { ...(await response.json()), isPaymentProcessing: true } });
+  });
+  const widget = await openWidget();
+  await widget.goToDeposit();
+  await widget.fillCard();
+
+  await widget.pressButton(/^Pay/);
+
+  await expect(widget.root.getByRole("alert")).toContainText("That payment didn’t go through");
+});
