@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type QueryClient } from "@tanstack/react-query";
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query";
 
 import { api, unwrapResponse } from "@/lib/api/client";
 import type { FleetItemCreate, FleetItemResponse, FleetItemUpdate } from "@/lib/api/schema";
@@ -11,11 +17,13 @@ export type FleetItemStatus = FleetItem["status"];
 const FLEET_ITEMS_KEY = ["fleet-items"];
 
 /** Every fleet item, including retired ones, ordered by type and name. */
+export const fleetItemsQueryOptions = queryOptions({
+  queryKey: FLEET_ITEMS_KEY,
+  queryFn: ({ signal }) => unwrapResponse(api.GET("/fleet-items", { signal })),
+});
+
 export function useFleetItemsQuery() {
-  return useQuery({
-    queryKey: FLEET_ITEMS_KEY,
-    queryFn: ({ signal }) => unwrapResponse(api.GET("/fleet-items", { signal })),
-  });
+  return useQuery(fleetItemsQueryOptions);
 }
 
 export function useUpcomingBookingsQuery(fleetItemId: string) {
