@@ -1,5 +1,6 @@
-import { type ApiError, getRejectedPaths } from "./api";
+import { describeDeclineReason } from "../../lib/card-declines";
 import { CARD_ERROR_MESSAGES, type CardErrors } from "../../lib/card-entry";
+import { type ApiError, getRejectedPaths } from "./api";
 
 const FIELD_NAMES_BY_PATH: Record<string, keyof CardErrors> = {
   "card.holderName": "holderName",
@@ -7,12 +8,6 @@ const FIELD_NAMES_BY_PATH: Record<string, keyof CardErrors> = {
   "card.expiryMonth": "expiry",
   "card.expiryYear": "expiry",
   "card.securityCode": "securityCode",
-};
-
-const DECLINE_MESSAGES: Record<string, string> = {
-  insufficient_funds: "This card has insufficient funds. Try another card.",
-  expired_card: "This card has expired. Try another card.",
-  invalid_card: "These card details aren’t valid. Check them and try again.",
 };
 
 /** The errors of a request whose `card` field the server rejected. */
@@ -23,5 +18,5 @@ export function describeRejectedCardFields(error: unknown): CardErrors {
 
 /** The customer's words for a `card_declined` error with a `reason`. */
 export function describeDecline(error: ApiError): string {
-  return DECLINE_MESSAGES[String(error.body.reason)] ?? "This card was declined. Try another card.";
+  return describeDeclineReason(error.body.reason);
 }
