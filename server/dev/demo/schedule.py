@@ -27,6 +27,15 @@ CURRENT_RENTALS = [
     (["Spark 3"], -100, 60),
     (["Kayak 1", "Kayak 2"], -160, 120),
 ]
+FREE_FLEET_ITEM_NAMES = (
+    "Spark 3",
+    "Sea Ray 19",
+    "Tandem B",
+    "Kayak 1",
+    "Kayak 2",
+    "Kayak 3",
+    "SUP 4",
+)
 OVERDUE_CUSTOMER_NAME = "Marcus Webb"
 DELIVERY_CUSTOMER_NAMES = ("Priya Raman", "Elena Sousa")
 FLAGGED_CUSTOMER_NAME = "José Álvarez"
@@ -103,7 +112,13 @@ def choose_rentals(
             for customer in random.sample(customers[len(FEATURED_NAMES) :], count)
         ]
 
-    rentals, blocks = [], list[Block]()
+    # Some of the fleet stays free, so that a walk-up can be booked at any hour.
+    blocks = [
+        Block(item.id, context.now, context.now + timedelta(hours=2), business.buffer)
+        for item in fleet_items
+        if item.name in FREE_FLEET_ITEM_NAMES
+    ]
+    rentals = []
     for rental in candidates:
         free_items = [
             item

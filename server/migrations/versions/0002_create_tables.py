@@ -396,6 +396,15 @@ def upgrade() -> None:
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("returned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "occupied_range",
+            postgresql.TSTZRANGE(),
+            sa.Computed(
+                "CASE state WHEN 'reserved' THEN tstzrange(starts_at, ends_at) WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL) WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]') END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         postgresql.ExcludeConstraint(
             (sa.column("fleet_item_id"), "="),
             (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -425,14 +434,9 @@ def upgrade() -> None:
         op.f("ix_booking_line_booking_id"), "booking_line", ["booking_id"], unique=False
     )
     op.create_index(
-        "ix_booking_line_occupied_range",
+        op.f("ix_booking_line_business_id_occupied_range"),
         "booking_line",
-        [
-            "business_id",
-            sa.literal_column(
-                "(CASE state WHEN 'reserved' THEN tstzrange(starts_at, ends_at) WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL) WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]') ELSE NULL END)"
-            ),
-        ],
+        ["business_id", "occupied_range"],
         unique=False,
         postgresql_using="gist",
     )
@@ -873,7 +877,9 @@ def downgrade() -> None:
         "ix_booking_line_out", table_name="booking_line", postgresql_where=sa.text("state = 'out'")
     )
     op.drop_index(
-        "ix_booking_line_occupied_range", table_name="booking_line", postgresql_using="gist"
+        op.f("ix_booking_line_business_id_occupied_range"),
+        table_name="booking_line",
+        postgresql_using="gist",
     )
     op.drop_index(op.f("ix_booking_line_booking_id"), table_name="booking_line")
     op.drop_table("booking_line")

@@ -15,7 +15,6 @@ from sqlalchemy import (
     case,
     false,
     func,
-    literal_column,
     null,
     select,
     union_all,
@@ -23,7 +22,7 @@ from sqlalchemy import (
 from sqlmodel import col
 
 from slipway.bookings.expiry import IS_EXPIRED
-from slipway.bookings.models import OCCUPIED_RANGE_SQL, Booking, BookingLine
+from slipway.bookings.models import OCCUPIED_RANGE, Booking, BookingLine
 from slipway.bookings.occupancy import Block
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import truncate_to_minute
@@ -45,7 +44,7 @@ OCCUPIED_UNTIL = case(
 
 def match_occupied_range(starts_at: Any, ends_at: Any) -> ColumnElement[bool]:
     """An indexed filter for lines that may occupy the range, including every line that is out."""
-    return literal_column(OCCUPIED_RANGE_SQL).bool_op("&&")(build_time_range(starts_at, ends_at))
+    return OCCUPIED_RANGE.bool_op("&&")(build_time_range(starts_at, ends_at))
 
 
 SELECT_LINE_BLOCKS = select(

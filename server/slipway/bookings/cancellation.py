@@ -14,6 +14,7 @@ from slipway.bookings.status import require_status
 from slipway.core.context import BusinessContext
 from slipway.core.errors import ConflictError
 from slipway.core.money import normalize_amount
+from slipway.documents.models import Invoice
 from slipway.payments.models import Payment
 
 NO_SHOW_DELAY = timedelta(minutes=60)
@@ -64,6 +65,9 @@ async def delete_booking(context: BusinessContext, booking_id: UUID) -> None:
     if payments:
         message = f"booking_id={booking_id} has payments and can only be cancelled"
         raise ConflictError("booking_has_payments", message)
+    if await context.list_records(Invoice, col(Invoice.booking_id) == booking_id):
+        message = f"booking_id={booking_id} has an issued invoice and can only be cancelled"
+        raise ConflictError("booking_has_invoice", message)
     await close_booking(context, booking, "cancelled", Decimal(0))
     booking.deleted_at = context.now
     record_history(context, booking, "deleted")

@@ -3,8 +3,8 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index, Text, column, func, text
-from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy import Column, Computed, Index, Text, column, func, text
+from sqlalchemy.dialects.postgresql import TSTZRANGE, ExcludeConstraint
 from sqlmodel import Field
 
 from slipway.core.dates import count_minutes
@@ -22,12 +22,13 @@ CANCELLED_STATUSES = ("cancelled", "no_show")
 # The time that a line keeps its fleet item, without the turnaround buffer. A line that is out
 # has no upper bound, because it may become overdue.
 OCCUPIED_RANGE_SQL = (
-    "(CASE state"
+    "CASE state"
     " WHEN 'reserved' THEN tstzrange(starts_at, ends_at)"
     " WHEN 'out' THEN tstzrange(LEAST(starts_at, checked_out_at), NULL)"
     " WHEN 'returned' THEN tstzrange(checked_out_at, returned_at, '[]')"
-    " ELSE NULL END)"
+    " END"
 )
+OCCUPIED_RANGE = Column("occupied_range", TSTZRANGE, Computed(OCCUPIED_RANGE_SQL, persisted=True))
 
 
 class Booking(DeletableRecord, table=True):
@@ -94,14 +95,11 @@ class Booking(DeletableRecord, table=True):
 
 class BookingLine(DeletableRecord, table=True):
     __tablename__ = "booking_line"
+    __mapper_args__ = {"exclude_properties": ["occupied_range"]}  # noqa: RUF012
     __table_args__ = (
         Index(None, "booking_id"),
-        Index(
-            "ix_booking_line_occupied_range",
-            "business_id",
-            text(OCCUPIED_RANGE_SQL),
-            postgresql_using="gist",
-        ),
+        OCCUPIED_RANGE,
+        Index(None, "business_id", "occupied_range", postgresql_using="gist"),
         Index(
             "ix_booking_line_out",
             "fleet_item_id",

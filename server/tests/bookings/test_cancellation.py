@@ -54,3 +54,9 @@ async def test_deleted_booking_is_gone_and_blocks_nothing(owner, jet_ski, bookin
     await owner.delete(f"/bookings/{booking['id']}")
     assert (await owner.get(f"/bookings/{booking['id']}")).status_code == 404
     assert (await owner.post_booking(jet_ski)).status_code == 201
+
+
+async def test_booking_with_an_invoice_cannot_be_deleted(owner, booking):
+    await owner.post_json(f"/bookings/{booking['id']}/invoices")
+    response = await owner.delete(f"/bookings/{booking['id']}")
+    assert read_error(response) == (409, "booking_has_invoice")

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Button, EmptyState, Screen, StackHeader } from "@/components/ui";
+
+import type { InspectionFlow } from "./use-inspection-flow";
+
+/** Inspects the current line as shown, and the others with nothing to report. */
+export function InspectAllButton({ flow, verb }: { flow: InspectionFlow; verb: string }) {
+  if (flow.remainingCount < 2) return null;
+  return (
+    <Button
+      variant="tonal"
+      icon="check-all"
+      label={`All fine · ${verb} all ${flow.remainingCount}`}
+      isLoading={flow.isSubmittingAll}
+      onPress={flow.submitAll}
+    />
+  );
+}
+
+export function NothingToDoScreen({ title, message }: { title: string; message: string }) {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<StackHeader title={title} leading="close" />}>
+      <EmptyState
+        illustration="check-all"
+        title="All done here"
+        message={message}
+        action={{ label: "Back to the booking", onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}
