@@ -38,8 +38,8 @@ export function MemberNavigator() {
       layout={({ children, state }) => (
         <>
           <BackgroundSync />
-          <NotificationAlerts routeName={state.routes[state.index]?.name} />
           {children}
+          <NotificationAlerts routeName={state.routes[state.index]?.name} />
         </>
       )}
       screenOptions={{ headerShown: false }}

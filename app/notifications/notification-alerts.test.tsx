@@ -32,7 +32,7 @@ test("shows a new event as a banner that opens its booking", async () => {
   const { user, receiveEvents, getCurrentRoute } = await renderAlerts();
   expect(screen.queryByText(/Earlier event/)).not.toBeOnTheScreen();
   await receiveEvents(buildNotification());
-  await user.press(await screen.findByRole("button", { name: "View" }));
+  await user.press(await screen.findByRole("button", { name: /^New online booking/ }));
   expect(getCurrentRoute()).toEqual({ name: "BookingDetail", params: { bookingId: "booking-1" } });
 });
 
@@ -45,7 +45,7 @@ test("shows a local notification instead when permitted", async () => {
       expect.objectContaining({ title: "New online booking" }),
     ),
   );
-  expect(screen.queryByRole("button", { name: "View" })).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^New online booking/ })).not.toBeOnTheScreen();
 });
 
 test("opens the booking of a tapped system notification", async () => {

@@ -1,51 +1,54 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { isRiderFacingRoute } from "@/app/navigation/rider-facing-routes";
-import { showToast } from "@/components/ui";
 import { useMarkNotificationsReadMutation, useNotificationsQuery } from "@/hooks/use-notifications";
 import type { NotificationResponse } from "@/lib/api/schema";
-import { useServices, type LocalNotification } from "@/lib/services";
+import { useServices } from "@/lib/services";
 
+import { AlertBanner, type Alert } from "./alert-banner";
 import { useOpenNotification } from "./use-open-notification";
 
 /** Several events that arrive together share one alert, which opens the list. */
-function buildAlert(latest: NotificationResponse, count: number): LocalNotification {
-  const { id, bookingId, title, body } = latest;
-  if (count === 1) return { title, body, data: { notificationId: id, bookingId } };
-  return { title: `${count} new notifications`, body: `${title}: ${body}`, data: {} };
+function buildAlert(latest: NotificationResponse, count: number): Alert {
+  const { id, kind, bookingId, title, body } = latest;
+  if (count === 1) return { kind, title, body, data: { notificationId: id, bookingId } };
+  return { kind, title: `${count} new notifications`, body: `${title}: ${body}`, data: {} };
 }
 
-/** Announces events that arrive while the app runs. It renders nothing. */
+/** Announces events that arrive while the app runs. */
 export function NotificationAlerts({ routeName }: { routeName: string | undefined }) {
   const navigation = useNavigation();
   const { notifications: localNotifications } = useServices();
   const openNotification = useOpenNotification();
   const { mutate: markAsRead } = useMarkNotificationsReadMutation();
   const { data: notifications, isFetchedAfterMount, isSuccess } = useNotificationsQuery();
+  const [bannerAlert, setBannerAlert] = useState<Alert>();
   const knownIds = useRef<Set<string>>(undefined);
   const isRiderFacing = isRiderFacingRoute(routeName);
 
-  const openAlert = useEffectEvent(({ notificationId, bookingId }: LocalNotification["data"]) => {
+  function openAlert({ notificationId, bookingId }: Alert["data"]): void {
     if (isRiderFacing) return;
+    setBannerAlert(undefined);
     if (typeof notificationId !== "string") return navigation.navigate("Notifications");
     markAsRead([notificationId]);
     openNotification(typeof bookingId === "string" ? bookingId : null);
-  });
+  }
 
-  const showAlert = useEffectEvent(async (alert: LocalNotification) => {
-    if (routeName === "Notifications") return;
-    if ((await localNotifications.getPermission()) === "granted") {
-      return localNotifications.showNotification(alert);
-    }
-    const action = { label: "View", onPress: () => openAlert(alert.data) };
-    showToast({ tone: "info", message: `${alert.title}\n${alert.body}`, action });
-  });
-
+  const handleSystemPress = useEffectEvent(openAlert);
   useEffect(
-    () => localNotifications.addPressListener((data) => openAlert(data)),
+    () => localNotifications.addPressListener((data) => handleSystemPress(data)),
     [localNotifications],
   );
+
+  const showAlert = useEffectEvent(async (alert: Alert) => {
+    if (routeName === "Notifications") return;
+    const { title, body, data } = alert;
+    if ((await localNotifications.getPermission()) !== "granted") return setBannerAlert(alert);
+    await localNotifications
+      .showNotification({ title, body, data })
+      .catch(() => setBannerAlert(alert));
+  });
 
   useEffect(() => {
     if (!isSuccess || !isFetchedAfterMount || isRiderFacing) return;
@@ -58,5 +61,12 @@ export function NotificationAlerts({ routeName }: { routeName: string | undefine
     if (newEvents[0]) void showAlert(buildAlert(newEvents[0], newEvents.length));
   }, [notifications, isSuccess, isFetchedAfterMount, isRiderFacing]);
 
-  return null;
+  if (!bannerAlert || isRiderFacing) return null;
+  return (
+    <AlertBanner
+      alert={bannerAlert}
+      onPress={() => openAlert(bannerAlert.data)}
+      onDismiss={() => setBannerAlert(undefined)}
+    />
+  );
 }

@@ -7,10 +7,19 @@ import type {
 } from "@/lib/api/schema";
 import { addDays, combineDateAndTime, toIsoDate } from "@/lib/time";
 
-import { createUniqueEmail, readServerTime, signIn, unwrapResponse } from "./api";
+import { createUniqueEmail, readServerTime, signIn, unwrapResponse, type TestAccount } from "./api";
 import { TIME_ZONE } from "./environment";
 
 const DEFAULT_CUSTOMER = { name: "Elena Sousa", phone: "+13055550142", email: "elena@example.com" };
+
+/** Jobs publish these at moments that a test does not control, so their banners are turned off. */
+async function muteScheduledAlerts({ api }: TestAccount): Promise<void> {
+  await unwrapResponse(
+    api.PUT("/notification-preferences", {
+      body: { pushOptIn: true, mutedKinds: ["return_overdue", "no_show_due"] },
+    }),
+  );
+}
 
 export type TestBusiness = Awaited<ReturnType<typeof createBusiness>>;
 
@@ -31,6 +40,7 @@ export async function createBusiness(overrides: Partial<BusinessCreate> = {}) {
       },
     }),
   );
+  await muteScheduledAlerts(owner);
   const today = toIsoDate((await readServerTime()).toISOString(), business.timeZone);
 
   return {
@@ -75,6 +85,7 @@ export async function createBusiness(overrides: Partial<BusinessCreate> = {}) {
       await unwrapResponse(
         account.api.POST("/invitations/{staffId}/accept", { params: { path: { staffId } } }),
       );
+      await muteScheduledAlerts(account);
       return { ...account, staffId };
     },
 
