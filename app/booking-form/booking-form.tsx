@@ -3,7 +3,7 @@ import { useCallback, useEffect } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { Banner, Column, FormScreen, SectionTitle, Text } from "@/components/ui";
+import { Banner, Column, FormScreen, SectionTitle } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useQuoteQuery } from "@/hooks/use-availability";
 import type { FleetItem } from "@/hooks/use-fleet-items";
@@ -139,11 +139,8 @@ export function BookingForm({
             <CustomerSection />
           </View>
           <Column gap="sm">
-            <SectionTitle title="When" />
             {hasStarted ? (
-              <Text color="muted">
-                Started {formatDateTime(startsAt)}. Only the length can change.
-              </Text>
+              <SectionTitle title="Length" detail={`Started ${formatDateTime(startsAt)}`} />
             ) : (
               <StartPicker isEditing={editedBooking !== undefined} />
             )}

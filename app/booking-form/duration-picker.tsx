@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { Chip, ChipRow } from "@/components/ui";
 import type { FleetItem } from "@/hooks/use-fleet-items";
 import { formatDuration } from "@/lib/time";
 
+import { ChoiceRow } from "./choice-row";
 import { DurationSheet } from "./duration-sheet";
 import { useFormValue } from "./form-values";
 import { listDurations } from "./time-options";
@@ -30,21 +30,20 @@ export function DurationPicker({
 
   return (
     <>
-      <ChipRow wrap>
-        {listDurations(fleetItems, selectedItems, durationMinutes).map((minutes) => (
-          <Chip
-            key={minutes}
-            label={formatDuration(minutes)}
-            isSelected={minutes === durationMinutes}
-            onPress={() => selectDuration(minutes)}
-          />
-        ))}
-        <Chip
-          label="Other"
-          accessibilityLabel="Other length"
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ChipRow>
+      <ChoiceRow
+        choices={[
+          ...listDurations(fleetItems, selectedItems, durationMinutes).map((minutes) => ({
+            label: formatDuration(minutes),
+            isSelected: minutes === durationMinutes,
+            onPress: () => selectDuration(minutes),
+          })),
+          {
+            label: "Other",
+            accessibilityLabel: "Other length",
+            onPress: () => setIsSheetOpen(true),
+          },
+        ]}
+      />
       {isSheetOpen && (
         <DurationSheet
           title="Length"

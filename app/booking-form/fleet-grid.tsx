@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { Banner, Chip, ChipRow, Column, SectionTitle, Text } from "@/components/ui";
+import { Banner, Column, SectionTitle, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAvailabilityQuery } from "@/hooks/use-availability";
 import type { FleetItem } from "@/hooks/use-fleet-items";
@@ -16,7 +16,8 @@ import {
 import { playHaptic } from "@/lib/haptics";
 
 import { describeAvailability } from "./availability-text";
-import { FleetTile } from "./fleet-tile";
+import { ChoiceRow } from "./choice-row";
+import { FleetTile, FleetTileSkeleton } from "./fleet-tile";
 import { useFormValue, type BookingFormValues } from "./form-values";
 import { selectCount, toggleFleetItem, type CreateLine } from "./line-selection";
 
@@ -60,6 +61,9 @@ export function FleetGrid({
   const visibleItems = fleetItems.filter((item) => !typeFilter || item.type === typeFilter);
   const visibleIds = visibleItems.map(({ id }) => id);
   const freeIds = visibleIds.filter((id) => availability?.get(id)?.status === "free");
+  const orderedItems = [...visibleItems].sort(
+    (a, b) => Number(freeIds.includes(b.id)) - Number(freeIds.includes(a.id)),
+  );
 
   // Reselecting the item of a stored line restores that line, and with it its price.
   const createLine: CreateLine = useCallback(
@@ -106,36 +110,27 @@ export function FleetGrid({
         />
       )}
       {types.length > 1 && fleetItems.length > types.length && (
-        <ChipRow>
-          <Chip
-            label="All"
-            accessibilityLabel="All craft"
-            isSelected={!typeFilter}
-            onPress={() => setTypeFilter(undefined)}
-          />
-          {types.map((type) => (
-            <Chip
-              key={type}
-              label={FLEET_ITEM_TYPE_LABELS[type].plural}
-              isSelected={type === typeFilter}
-              onPress={() => setTypeFilter(type)}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceRow
+          choices={[undefined, ...types].map((type) => ({
+            label: type ? FLEET_ITEM_TYPE_LABELS[type].plural : "All",
+            isSelected: type === typeFilter,
+            onPress: () => setTypeFilter(type),
+          }))}
+        />
       )}
       {typeFilter && freeIds.length > 1 && (
-        <CountChips
+        <CountChoices
           type={typeFilter}
           maxCount={Math.min(freeIds.length, MAX_QUICK_COUNT)}
           selectedCount={selectedCount}
-          disabled={availabilityQuery.isPlaceholderData}
           onSelect={(count) =>
             setLines(selectCount(lines, { typeIds: visibleIds, freeIds, count }, createLine))
           }
         />
       )}
       <View style={styles.grid}>
-        {visibleItems.map((fleetItem) => {
+        {orderedItems.map((fleetItem) => {
+          if (availabilityQuery.isLoading) return <FleetTileSkeleton key={fleetItem.id} />;
           const entry = availability?.get(fleetItem.id);
           const line = lines.find(({ fleetItemId }) => fleetItemId === fleetItem.id);
           const caption = entry && describeAvailability(entry, startsAt, formatters);
@@ -143,11 +138,7 @@ export function FleetGrid({
             <FleetTile
               key={fleetItem.id}
               fleetItem={fleetItem}
-              caption={
-                line?.isOut
-                  ? "Out now"
-                  : (caption ?? (availabilityQuery.isFetching ? undefined : ""))
-              }
+              caption={line?.isOut ? "Out now" : caption}
               isBusy={entry !== undefined && entry.status !== "free"}
               isSelected={line !== undefined}
               hasConflict={
@@ -164,29 +155,31 @@ export function FleetGrid({
   );
 }
 
-interface CountChipsProps {
+interface CountChoicesProps {
   type: FleetItemType;
   maxCount: number;
   selectedCount: number;
-  disabled: boolean;
   onSelect: (count: number) => void;
 }
 
 /** "2 kayaks", "3 kayaks" and so on, up to the number that are free. */
-function CountChips({ type, maxCount, selectedCount, disabled, onSelect }: CountChipsProps) {
+function CountChoices({ type, maxCount, selectedCount, onSelect }: CountChoicesProps) {
   const noun = type === "other" ? "craft" : FLEET_ITEM_TYPE_LABELS[type].plural.toLowerCase();
+  const counts = Array.from({ length: maxCount - 1 }, (_, index) => index + 2);
   return (
-    <ChipRow>
-      {Array.from({ length: maxCount - 1 }, (_, index) => index + 2).map((count) => (
-        <Chip
-          key={count}
-          label={`${count} ${noun}`}
-          isSelected={count === selectedCount}
-          disabled={disabled}
-          onPress={() => onSelect(count)}
-        />
-      ))}
-    </ChipRow>
+    <ChoiceRow
+      key={type}
+      leading={
+        <Text variant="label" color="muted">
+          Pick any
+        </Text>
+      }
+      choices={counts.map((count) => ({
+        label: `${count} ${noun}`,
+        isSelected: count === selectedCount,
+        onPress: () => onSelect(count),
+      }))}
+    />
   );
 }
 

@@ -6,9 +6,11 @@ import { radii, spacing } from "@/constants/theme";
 import type { FleetItem } from "@/hooks/use-fleet-items";
 import { createThemedStyles } from "@/hooks/use-theme";
 
+const TILE_HEIGHT = 86;
+
 interface FleetTileProps {
   fleetItem: FleetItem;
-  /** The price, or why the item is busy. Undefined while it loads. */
+  /** The price, or why the item is busy. Undefined if availability did not load. */
   caption: string | undefined;
   isBusy: boolean;
   isSelected: boolean;
@@ -53,19 +55,22 @@ export const FleetTile = memo(function FleetTile({
         <Text variant="label" color={isMuted ? "muted" : "foreground"} numberOfLines={2}>
           {fleetItem.name}
         </Text>
-        {caption === undefined ? (
-          <View style={styles.captionSkeleton}>
-            <Skeleton width={40} height={12} />
-          </View>
-        ) : (
-          <Text variant="caption" color={hasConflict ? "error" : "muted"} style={styles.caption}>
-            {caption}
-          </Text>
-        )}
+        <Text variant="caption" color={hasConflict ? "error" : "muted"} style={styles.caption}>
+          {caption}
+        </Text>
       </Touchable>
     </View>
   );
 });
+
+export function FleetTileSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <Skeleton height={TILE_HEIGHT} radius={radii.button} />
+    </View>
+  );
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { width: "33.33%", padding: spacing.xs },
@@ -80,9 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  busy: { borderStyle: "dashed", backgroundColor: colors.background },
+  busy: { borderStyle: "dashed", borderColor: colors.track, backgroundColor: colors.background },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   conflicting: { borderColor: colors.error, backgroundColor: colors.errorTint },
   caption: { fontSize: 12 },
-  captionSkeleton: { paddingVertical: 3 },
 }));

@@ -1,25 +1,18 @@
-import { useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
-
-import { Chip, ChipRow, Row, Text } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { IconButton, SectionTitle, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { useBusiness } from "@/hooks/use-session";
 import { useServices } from "@/lib/services";
 import { addDays } from "@/lib/time";
 
+import { ChoiceRow } from "./choice-row";
 import { useFormValue } from "./form-values";
 import { getDefaultStart, listStartTimes } from "./time-options";
-
-/** Leaves a part of the previous chip visible, to show that the row scrolls both ways. */
-const SELECTED_CHIP_INSET = 40;
 
 export function StartPicker({ isEditing }: { isEditing: boolean }) {
   const [startsAt, setStartsAt] = useFormValue("startsAt");
   const { dateTimePicker } = useServices();
-  const { combineDateAndTime, formatDate, toDateTime, toIsoDate } = useFormatters();
+  const { combineDateAndTime, formatDate, formatTime, toDateTime, toIsoDate } = useFormatters();
   const business = useBusiness();
   const now = useNow();
   const today = toIsoDate(now);
@@ -46,47 +39,57 @@ export function StartPicker({ isEditing }: { isEditing: boolean }) {
     if (pickedTime) setStartsAt(combineDateAndTime(date ?? today, pickedTime));
   }
 
+  function listTimeChoices(selectedStart: string) {
+    const selectedTime = new Date(selectedStart).toISOString();
+    const times = [...listStartTimes(toIsoDate(selectedStart), business, now), selectedTime].sort();
+    // The hour that a daylight-saving change repeats has two instants with one label.
+    const timesByLabel = new Map([...times, selectedTime].map((time) => [formatTime(time), time]));
+    return [...timesByLabel].map(([label, time]) => ({
+      label,
+      isSelected: time === selectedTime,
+      onPress: () => setStartsAt(time),
+    }));
+  }
+
   return (
     <>
-      <ChipRow wrap>
-        <Chip
-          icon="lightning-bolt"
-          label={isEditing ? "Now" : "Walk-up"}
-          isSelected={date === null}
-          onPress={() => setStartsAt(null)}
-        />
-        <Chip label="Today" isSelected={date === today} onPress={() => selectDate(today)} />
-        <Chip
-          label="Tomorrow"
-          isSelected={date === tomorrow}
-          onPress={() => selectDate(tomorrow)}
-        />
-        <Chip
-          icon="calendar-blank-outline"
-          label={
-            isOtherDate
-              ? formatDate(date, toDateTime(date).year === now.year ? "medium" : "full")
-              : "Date"
+      <SectionTitle
+        title="When"
+        detail={
+          date ? formatDate(date, toDateTime(date).year === now.year ? "long" : "full") : undefined
+        }
+      />
+      <ChoiceRow
+        choices={[
+          {
+            label: isEditing ? "Now" : "Walk-up",
+            icon: "lightning-bolt",
+            isSelected: date === null,
+            onPress: () => setStartsAt(null),
+          },
+          { label: "Today", isSelected: date === today, onPress: () => selectDate(today) },
+          { label: "Tomorrow", isSelected: date === tomorrow, onPress: () => selectDate(tomorrow) },
+          {
+            label: isOtherDate ? formatDate(date, "short") : "Date",
+            icon: "calendar-blank-outline",
+            isSelected: isOtherDate,
+            onPress: () => void pickDate(),
+          },
+        ]}
+      />
+      {startsAt && (
+        <ChoiceRow
+          key={date}
+          leading={
+            <IconButton
+              variant="tonal"
+              icon="clock-edit-outline"
+              label="Other start time"
+              onPress={() => void pickTime()}
+            />
           }
-          isSelected={isOtherDate}
-          onPress={() => void pickDate()}
+          choices={listTimeChoices(startsAt)}
         />
-      </ChipRow>
-      {startsAt && date && (
-        <Row gap="xs">
-          <Chip
-            icon="clock-outline"
-            label="Time"
-            accessibilityLabel="Other start time"
-            onPress={() => void pickTime()}
-          />
-          <StartTimeChips
-            key={date}
-            startsAt={startsAt}
-            times={listStartTimes(date, business, now)}
-            onSelect={setStartsAt}
-          />
-        </Row>
       )}
       {startsAt && !isEditing && toDateTime(startsAt) < now && (
         <Text variant="caption" color="warning">
@@ -96,55 +99,3 @@ export function StartPicker({ isEditing }: { isEditing: boolean }) {
     </>
   );
 }
-
-interface StartTimeChipsProps {
-  startsAt: string;
-  times: string[];
-  onSelect: (startsAt: string) => void;
-}
-
-/** Includes `startsAt` among `times`, and keeps its chip in view. */
-function StartTimeChips({ startsAt, times, onSelect }: StartTimeChipsProps) {
-  const { formatTime } = useFormatters();
-  const scrollRef = useRef<ScrollView>(null);
-  const [selectedX, setSelectedX] = useState(0);
-  const selectedTime = new Date(startsAt).toISOString();
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(selectedX - SELECTED_CHIP_INSET, 0) });
-  }, [selectedX]);
-
-  return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {[...new Set([...times, selectedTime])].sort().map((time) =>
-        time === selectedTime ? (
-          <View
-            key={`selected:${time}`}
-            onLayout={(event) => setSelectedX(event.nativeEvent.layout.x)}
-          >
-            <Chip label={formatTime(time)} isSelected onPress={() => onSelect(time)} />
-          </View>
-        ) : (
-          <Chip
-            key={time}
-            label={formatTime(time)}
-            isSelected={false}
-            onPress={() => onSelect(time)}
-          />
-        ),
-      )}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  scroller: { flex: 1, marginRight: -spacing.gutter },
-  scrollerContent: { gap: 6, paddingLeft: 2, paddingRight: spacing.gutter },
-});

@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { BookingCard } from "@/components/booking-card";
 import { Card, Column, Icon, Row, ScreenList, Text } from "@/components/ui";
@@ -12,8 +12,8 @@ import { getAmountSign } from "@/lib/money";
 
 import type { TodayRow } from "./today-rows";
 
-/** Where the now line sits when the list opens, as a fraction of the list's height. */
-const NOW_LINE_POSITION = 0.45;
+/** From this window height, the list opens with two rows above the now line instead of one. */
+const TALL_WINDOW_HEIGHT = 720;
 
 interface FinishedToggleProps {
   showFinished: boolean;
@@ -26,16 +26,16 @@ interface TodayListProps extends FinishedToggleProps {
 }
 
 export function TodayList({ rows, onRefresh, ...toggleProps }: TodayListProps) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
   const listRef = useRef<FlashListRef<TodayRow>>(null);
 
   function scrollToNow() {
-    const index = rows.findIndex((row) => row.kind === "nowLine");
-    if (index <= 0) return;
-    void listRef.current?.scrollToIndex({
-      index,
-      viewPosition: NOW_LINE_POSITION,
-      animated: false,
-    });
+    const index =
+      rows.findIndex((row) => row.kind === "nowLine") - (height < TALL_WINDOW_HEIGHT ? 1 : 2);
+    // Hiding a single row would gain too little.
+    if (index > 1)
+      void listRef.current?.scrollToIndex({ index, viewOffset: -spacing.xs, animated: false });
   }
 
   function renderRow({ item: row }: { item: TodayRow }) {
@@ -54,7 +54,7 @@ export function TodayList({ rows, onRefresh, ...toggleProps }: TodayListProps) {
       renderItem={renderRow}
       onLoad={scrollToNow}
       onRefresh={onRefresh}
-      hasAddButton
+      contentContainerStyle={styles.content}
     />
   );
 }
@@ -111,6 +111,11 @@ function FinishedToggle({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: sizes.addButtonClearance,
+  },
   nowLine: { flex: 1, height: 1.5, backgroundColor: colors.error },
   toggle: { minHeight: sizes.touchTarget, paddingHorizontal: 14, paddingVertical: spacing.xs },
   toggleTitle: { flex: 1 },
