@@ -76,7 +76,7 @@ export function CustomerOverview({ customer }: { customer: CustomerDetail }) {
       <Card>
         <StatRow
           stats={[
-            { label: "Rentals", value: rentalCount },
+            { label: rentalCount === 1 ? "Rental" : "Rentals", value: rentalCount },
             { label: "Paid", value: formatMoney(paidAmount, { trimZeros: true }) },
             balanceSign < 0
               ? {

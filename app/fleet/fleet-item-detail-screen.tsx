@@ -49,7 +49,7 @@ export function FleetItemDetailScreen({ navigation, route }: ScreenProps<"FleetI
             <Button
               flex
               variant="secondary"
-              label="Block time"
+              label="Add closure"
               onPress={() => navigation.navigate("ClosureForm", { fleetItemId })}
             />
             <Button

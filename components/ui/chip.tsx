@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -9,6 +9,8 @@ import { Icon, type IconName } from "./icon";
 import { Row } from "./layout";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+
+const FillRowContext = createContext(false);
 
 interface ChipProps {
   label: string;
@@ -29,13 +31,19 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
+  const fillsRow = use(FillRowContext);
   const color = isSelected ? "onPrimary" : "foreground";
   return (
     <Touchable
       label={accessibilityLabel}
       aria-selected={isSelected}
       disabled={disabled}
-      style={[styles.chip, isSelected && styles.selected, disabled && styles.disabled]}
+      style={[
+        styles.chip,
+        fillsRow && styles.filling,
+        isSelected && styles.selected,
+        disabled && styles.disabled,
+      ]}
       onPress={() => {
         playHaptic("selection");
         onPress();
@@ -49,10 +57,23 @@ export function Chip({
   );
 }
 
-/** Scrolls from edge to edge of gutter-padded content, unless `wrap` is set. */
-export function ChipRow({ children, wrap = false }: { children: ReactNode; wrap?: boolean }) {
+interface ChipRowProps {
+  children: ReactNode;
+  wrap?: boolean;
+  /** Stretches a short, fixed set of chips across one line; they wrap only at large text sizes. */
+  fill?: boolean;
+}
+
+/** Scrolls from edge to edge of gutter-padded content, unless `wrap` or `fill` is set. */
+export function ChipRow({ children, wrap = false, fill = false }: ChipRowProps) {
   const styles = useStyles();
-  if (wrap) return <Row wrap>{children}</Row>;
+  if (wrap || fill) {
+    return (
+      <Row wrap style={styles.wrapper}>
+        <FillRowContext value={fill}>{children}</FillRowContext>
+      </Row>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -75,12 +96,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  filling: { flexGrow: 1, paddingHorizontal: 6 },
+  wrapper: { columnGap: 6 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
