@@ -1,13 +1,8 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { api, getApiUrl, getAuthHeaders, unwrapResponse } from "@/lib/api/client";
+import type { DateRange } from "@/lib/calendar-periods";
 import { useServices } from "@/lib/services";
-
-/** Business dates, inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export type ExportKind = "bookings" | "payments" | "customers";
 

@@ -1,39 +1,56 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner, Button, Card, Column, SegmentedControl, Sheet, Text } from "@/components/ui";
+import { AgreementText } from "@/app/waivers/agreement-text";
+import {
+  Banner,
+  Button,
+  Column,
+  IconTile,
+  Row,
+  SegmentedControl,
+  Sheet,
+  Text,
+} from "@/components/ui";
 import type { AgreementChange } from "@/lib/api/schema";
 
+import { describeSectionChanges } from "./proposal-text";
+
 const VERSION_OPTIONS = [
-  { value: "beforeText", label: "Before" },
-  { value: "afterText", label: "After" },
+  { value: "beforeBlocks", label: "Before" },
+  { value: "afterBlocks", label: "After" },
 ] as const;
 
 export function AgreementPreview({ agreement }: { agreement: AgreementChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Column gap="md" style={styles.preview}>
-      <Text variant="caption" color="muted" numberOfLines={5}>
-        {agreement.afterText.replace(/\n+/g, "\n")}
-      </Text>
+      <Row gap="md">
+        <IconTile icon="file-document-edit-outline" size={40} />
+        <Column flex>
+          <Text variant="bodyStrong">Replaces version {agreement.beforeVersion}</Text>
+          <Text variant="caption" color="muted">
+            {describeSectionChanges(agreement)}
+          </Text>
+        </Column>
+      </Row>
       <Button
         variant="tonal"
         size="small"
-        icon="file-document-outline"
         label="Read and compare"
         onPress={() => setIsSheetOpen(true)}
       />
       <Banner
         tone="warning"
         icon="scale-balance"
-        message="Have a local lawyer review this before riders sign it. The rules differ from place to place."
+        message="Have a local lawyer review this before riders sign it."
       />
       <Sheet
         isFullHeight
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title="Rental agreement"
-        subtitle="Waivers already signed keep their own text"
+        subtitle="Shown with an example rental"
       >
         <AgreementComparison agreement={agreement} />
       </Sheet>
@@ -42,7 +59,7 @@ export function AgreementPreview({ agreement }: { agreement: AgreementChange }) 
 }
 
 function AgreementComparison({ agreement }: { agreement: AgreementChange }) {
-  const [version, setVersion] = useState<"beforeText" | "afterText">("afterText");
+  const [version, setVersion] = useState<"beforeBlocks" | "afterBlocks">("afterBlocks");
   return (
     <>
       <SegmentedControl
@@ -51,9 +68,7 @@ function AgreementComparison({ agreement }: { agreement: AgreementChange }) {
         value={version}
         onChange={setVersion}
       />
-      <Card>
-        <Text>{agreement[version]}</Text>
-      </Card>
+      <AgreementText blocks={agreement[version]} />
     </>
   );
 }

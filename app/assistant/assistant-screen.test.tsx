@@ -52,7 +52,7 @@ describe("conversation", () => {
     const failedSend = mockApi.POST("/assistant/messages", networkFailure());
     const { user } = await renderScreen(AssistantScreen);
     await user.press(await findButton("Who is still out?"));
-    await screen.findByText("Not sent. Check your connection and try again.");
+    await screen.findByText("Not sent. Check your connection.");
     const retriedSend = mockApi.POST("/assistant/messages", buildAssistantMessage());
 
     await user.press(await findButton("Try again"));
@@ -151,13 +151,19 @@ describe("proposal card", () => {
   });
 
   it("compares an agreement with the current one and asks for legal review", async () => {
-    const agreement = { beforeVersion: 1, beforeText: "Old terms", afterText: "New terms" };
+    const agreement = {
+      beforeVersion: 1,
+      afterText: "# Kayaks",
+      beforeBlocks: [{ kind: "paragraph" as const, text: "Old terms" }],
+      afterBlocks: [{ kind: "heading" as const, text: "Kayaks" }],
+    };
     mockApi.GET("/assistant/messages", [buildProposalMessage({ agreement })]);
     const { user } = await renderScreen(AssistantScreen);
 
     await user.press(await findButton("Read and compare"));
     await user.press(await screen.findByRole("radio", { name: "Before" }));
 
+    expect(screen.getByText("Adds: Kayaks")).toBeOnTheScreen();
     expect(screen.getByText("Old terms")).toBeOnTheScreen();
     expect(screen.getByText(/local lawyer/)).toBeOnTheScreen();
   });

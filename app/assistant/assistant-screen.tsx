@@ -28,7 +28,7 @@ import type { Suggestion } from "./suggestions";
 import { useSuggestionGroups, Welcome } from "./welcome";
 
 const SEND_ERROR_MESSAGES: ErrorMessages = {
-  network_error: "Not sent. Check your connection and try again.",
+  network_error: "Not sent. Check your connection.",
   assistant_unavailable: "The assistant didn’t answer. Nothing was changed.",
 };
 

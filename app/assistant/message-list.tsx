@@ -39,7 +39,7 @@ export function MessageList({
   const hasOutgoing = Boolean(outgoing);
 
   useEffect(() => {
-    if (hasOutgoing) listRef.current?.scrollToOffset({ offset: 0 });
+    if (hasOutgoing) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [hasOutgoing]);
 
   useEffect(() => {

@@ -97,6 +97,6 @@ function BookingLinkRow({ booking }: { booking: BookingLink }) {
 }
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   bookingRow: { gap: 2, paddingHorizontal: 14, paddingVertical: spacing.sm + 2 },
 });

@@ -1,4 +1,10 @@
-import type { FleetItemChange, Proposal, ProposedFleetItem } from "@/lib/api/schema";
+import type {
+  AgreementBlock,
+  AgreementChange,
+  FleetItemChange,
+  Proposal,
+  ProposedFleetItem,
+} from "@/lib/api/schema";
 import { formatCount } from "@/lib/text";
 import { formatDuration } from "@/lib/time";
 
@@ -67,4 +73,19 @@ export function groupFleetItemChanges(
     groups.set(key, { type, valueChanges, names: [...(groups.get(key)?.names ?? []), name] });
   }
   return [...groups.values()];
+}
+
+function listHeadings(blocks: AgreementBlock[]): string[] {
+  return blocks.filter((block) => block.kind === "heading").map((block) => block.text);
+}
+
+export function describeSectionChanges({ beforeBlocks, afterBlocks }: AgreementChange): string {
+  const [before, after] = [listHeadings(beforeBlocks), listHeadings(afterBlocks)];
+  const added = after.filter((heading) => !before.includes(heading));
+  const removed = before.filter((heading) => !after.includes(heading));
+  const lines = [
+    added.length > 0 && `Adds: ${added.join(", ")}`,
+    removed.length > 0 && `Removes: ${removed.join(", ")}`,
+  ];
+  return lines.filter(Boolean).join("\n") || "Same sections, different wording";
 }

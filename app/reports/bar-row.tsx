@@ -68,7 +68,7 @@ export function BarRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingHorizontal: 14, paddingVertical: spacing.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   track: {
     height: 6,
     overflow: "hidden",

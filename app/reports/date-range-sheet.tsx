@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Button, Chip, ChipRow, DateTimeField, Sheet } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
-import type { DateRange } from "@/hooks/use-reports";
+import type { DateRange } from "@/lib/calendar-periods";
 import { addDays } from "@/lib/time";
 
 import { countDays, MAX_REPORT_DAY_COUNT } from "./report-period";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Column, Skeleton, Text } from "@/components/ui";
+import { Column, EmptyState, Skeleton, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { LedgerSummary, LedgerTotals } from "@/lib/api/schema";
 import { formatCount } from "@/lib/text";
@@ -46,6 +46,15 @@ export function HeadlineSkeleton({ hasChart = false }: { hasChart?: boolean }) {
 export function PaymentsOverview({ payments }: { payments: LedgerSummary }) {
   const { formatMoney, toDateTime } = useFormatters();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  if (payments.totals.paymentCount === 0) {
+    return (
+      <EmptyState
+        illustration="chart-bar"
+        title="No payments"
+        message="Payments show here as soon as they’re recorded."
+      />
+    );
+  }
   const bars = buildChartBars(payments, toDateTime);
   const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
   const totals: LedgerTotals = selectedBar?.bucket ?? payments.totals;

@@ -1,27 +1,20 @@
 import { DateTime } from "luxon";
 
-import type { DateRange } from "@/hooks/use-reports";
+import { getPeriodRange, type CalendarView, type DateRange } from "@/lib/calendar-periods";
 import { addDays } from "@/lib/time";
 
 export const MAX_REPORT_DAY_COUNT = 366;
 
-export type CalendarUnit = "day" | "week" | "month";
-
 export interface ReportPeriod extends DateRange {
-  unit: CalendarUnit | "custom";
+  unit: CalendarView | "custom";
 }
 
 function parseDate(date: string): DateTime {
   return DateTime.fromISO(date, { zone: "utc", locale: "en-US" });
 }
 
-/** The day, Monday-to-Sunday week or month that contains `date`. */
-export function createPeriod(unit: CalendarUnit, date: string): ReportPeriod {
-  return {
-    unit,
-    startDate: parseDate(date).startOf(unit).toFormat("yyyy-MM-dd"),
-    endDate: parseDate(date).endOf(unit).toFormat("yyyy-MM-dd"),
-  };
+export function createPeriod(unit: CalendarView, date: string): ReportPeriod {
+  return { unit, ...getPeriodRange(unit, date) };
 }
 
 export function countDays({ startDate, endDate }: DateRange): number {

@@ -88,7 +88,7 @@ export function SourceBreakdown({ bookings }: { bookings: BookingTotals }) {
 
 export function FleetBreakdown({ fleet }: { fleet: FleetUsage }) {
   const { formatMoney } = useFormatters();
-  if (fleet.fleetItems.length === 0) return null;
+  if (!fleet.fleetItems.some((item) => item.rentalCount + item.rentedMinutes > 0)) return null;
   return (
     <>
       <SectionTitle title="Revenue per craft" detail="Before tax" />

@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildBalances, buildReport } from "@/test/factories/report";
+import {
+  buildBalances,
+  buildLedgerSummary,
+  buildLedgerTotals,
+  buildReport,
+} from "@/test/factories/report";
 import { apiError, mockApi } from "@/test/mock-api";
 import { renderScreen } from "@/test/render";
 
@@ -21,6 +26,7 @@ beforeEach(() => {
 
 it("shows the totals and each breakdown", async () => {
   await renderScreen(ReportsScreen);
+  await screen.findByText("Elena Sousa");
 
   expect(await screen.findByLabelText("Payments received: $200.00. 2 payments")).toBeOnTheScreen();
   for (const label of [
@@ -31,6 +37,16 @@ it("shows the totals and each breakdown", async () => {
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+it("replaces the chart when there are no payments", async () => {
+  const payments = buildLedgerSummary({ totals: buildLedgerTotals("0.00", 0) });
+  mockApi.GET("/reports/summary", { ...buildReport(), payments });
+  await renderScreen(ReportsScreen);
+
+  await screen.findByText("Elena Sousa");
+  expect(screen.getByText("No payments")).toBeOnTheScreen();
+  expect(screen.queryByRole("slider")).toBeNull();
 });
 
 it("requests the previous calendar month", async () => {
@@ -58,6 +74,7 @@ it("refuses a custom range that ends before it starts", async () => {
 
 it("lets a screen reader step through the chart", async () => {
   await renderScreen(ReportsScreen);
+  await screen.findByText("Elena Sousa");
 
   fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },

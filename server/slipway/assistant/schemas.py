@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints, computed_field
 
 from slipway.core.schemas import ApiModel
 from slipway.fleet.models import FleetItemStatus, FleetItemType, PricePreset
+from slipway.waivers.responses import AgreementBlock
 
 MessageRole = Literal["user", "model"]
 BadgeTone = Literal["muted", "info", "checkedOut", "warning", "error"]
@@ -41,8 +42,10 @@ class ProposedZone(ApiModel):
 
 class AgreementChange(ApiModel):
     before_version: int
-    before_text: str
     after_text: str
+    # Both texts as a rider would read them, filled in with an example rental.
+    before_blocks: list[AgreementBlock]
+    after_blocks: list[AgreementBlock]
 
 
 class Proposal(ApiModel):

@@ -6,8 +6,8 @@ from slipway.assistant.tool_arguments import ProposeAgreement
 from slipway.assistant.tools.turn import Turn
 from slipway.assistant.tools.wording import TYPE_PLURALS, join_words
 from slipway.fleet.models import FleetItemType
+from slipway.waivers.agreement import preview_template
 from slipway.waivers.default_template import DEFAULT_TEMPLATE_TEXT
-from slipway.waivers.placeholders import validate_placeholders
 from slipway.waivers.templates import DEFAULT_VERSION, read_current_template
 
 # The drafted sections go before this heading of the default text.
@@ -64,12 +64,14 @@ async def propose_agreement(turn: Turn, arguments: ProposeAgreement) -> ToolResu
         for heading, rules in rules_by_heading.items()
     )
     text = DEFAULT_TEMPLATE_TEXT.replace(INSERTION_HEADING, sections + INSERTION_HEADING)
-    validate_placeholders(text)
     current = await read_current_template(turn.context)
     if text == current.text:
         raise ToolRefusedError("Your agreement already matches my draft for your craft.")
     turn.proposal.agreement = AgreementChange(
-        before_version=current.version, before_text=current.text, after_text=text
+        before_version=current.version,
+        after_text=text,
+        before_blocks=preview_template(turn.context, current.text),
+        after_blocks=preview_template(turn.context, text),
     )
     nouns = join_words([TYPE_PLURALS[name] for name in covered_types])
     summary = f"Here’s an agreement with safety rules for {nouns}."

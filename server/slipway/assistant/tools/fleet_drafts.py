@@ -22,7 +22,7 @@ DEFAULTS_BY_TYPE: dict[FleetItemType, tuple[str, int]] = {
     "other": ("Craft", 2),
 }
 DISCOUNT_PCT_BY_HOUR_COUNT = {2: 10, 4: 20, 8: 30}
-REVIEW_PROMPT = "Here’s a draft. Check it, then tap Apply."
+REVIEW_PROMPT = "Check this draft, then tap Apply."
 
 
 async def propose_fleet_items(turn: Turn, arguments: tool.ProposeFleetItems) -> ToolResult:
