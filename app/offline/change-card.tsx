@@ -22,10 +22,9 @@ import { updateChange } from "@/lib/offline/queue-store";
 import { deleteChange, isDiscardable, useSyncStore } from "@/lib/offline/queue-sync";
 import type { ChangeStatus, QueuedChange } from "@/lib/offline/queued-change";
 import { describeFailure } from "@/lib/offline/refusal-messages";
+import { PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
 import { useServices } from "@/lib/services";
 import { formatCount } from "@/lib/text";
-
-const METHOD_LABELS = { cash: "Cash", card: "Card", zelle: "Zelle", clover: "Clover" };
 
 function describeChange(
   { request, fleetItemName }: QueuedChange,
@@ -33,7 +32,10 @@ function describeChange(
 ): { icon: IconName; title: string } {
   if (request.kind === "payment") {
     const { method, amount } = request.body;
-    return { icon: "cash", title: `${METHOD_LABELS[method]} payment · ${formatMoney(amount)}` };
+    return {
+      icon: "cash",
+      title: `${PAYMENT_METHOD_LABELS[method]} payment · ${formatMoney(amount)}`,
+    };
   }
   return request.body.phase === "out"
     ? { icon: "logout", title: `Check-out · ${fleetItemName}` }

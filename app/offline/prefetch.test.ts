@@ -10,6 +10,7 @@ const detailKey = getBookingDetailKey(booking.id);
 
 beforeEach(() => {
   mockApi.GET("/bookings", [booking]);
+  mockApi.GET("/fleet-items", []);
 });
 
 test("caches the lists and details of today and tomorrow", async () => {

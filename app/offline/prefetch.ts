@@ -2,6 +2,7 @@ import { replaceEqualDeep, type QueryClient } from "@tanstack/react-query";
 
 import { getBookingListQueryOptions } from "@/hooks/use-bookings";
 import { prefetchCalendar } from "@/hooks/use-calendar";
+import { fleetItemsQueryOptions } from "@/hooks/use-fleet-items";
 import { api, unwrapResponse } from "@/lib/api/client";
 import { getBookingDetailKey } from "@/lib/booking-cache";
 import { addDays } from "@/lib/time";
@@ -28,6 +29,7 @@ export async function prefetchOfflineData(queryClient: QueryClient, today: strin
   await Promise.all([
     prefetchBookingDetails(queryClient, today),
     prefetchCalendar(queryClient, today),
+    queryClient.fetchQuery(fleetItemsQueryOptions),
     // Tomorrow's list is what Today shows after midnight.
     ...[today, addDays(today, 1)].map((date) =>
       queryClient.fetchQuery(getBookingListQueryOptions(date, date)),

@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
 
 import type { EntryScreenProps } from "@/app/navigation/entry-types";
 import {
   Banner,
   FormScreen,
+  FormSelectField,
   FormSkeleton,
   FormTextField,
   QueryState,
   Screen,
-  SelectField,
   showToast,
   StackHeader,
   Text,
@@ -23,12 +23,7 @@ import { useSignOut } from "@/hooks/use-sign-out";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { applyFieldErrors } from "@/lib/api/field-errors";
 import type { LocaleOptions } from "@/lib/api/schema";
-import {
-  listCountryChoices,
-  listCurrencyChoices,
-  listTimeZoneChoices,
-  type LocaleChoice,
-} from "@/lib/locale-options";
+import { listCountryChoices, listCurrencyChoices, listTimeZoneChoices } from "@/lib/locale-options";
 
 import { businessSchema, getDefaultValues, MAX_NAME_LENGTH } from "./business-form";
 
@@ -63,36 +58,12 @@ function BusinessForm({ locales }: { locales: LocaleOptions }) {
     }
   });
 
-  function followCountry(countryCode: string): void {
+  const countryCode = useWatch({ control: form.control, name: "country" });
+  useEffect(() => {
     const country = locales.countries.find(({ code }) => code === countryCode);
-    if (country) form.setValue("currency", country.currency, { shouldValidate: true });
-  }
-
-  const renderSelect = (
-    name: "country" | "timeZone" | "currency",
-    label: string,
-    options: LocaleChoice[],
-    hint?: string,
-  ) => (
-    <Controller
-      control={form.control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <SelectField
-          label={label}
-          placeholder="Choose"
-          hint={hint}
-          options={options}
-          value={field.value}
-          error={fieldState.error?.message}
-          onChange={(value) => {
-            field.onChange(value);
-            if (name === "country") followCountry(value);
-          }}
-        />
-      )}
-    />
-  );
+    if (country)
+      form.setValue("currency", country.currency, { shouldValidate: form.formState.isSubmitted });
+  }, [countryCode, locales, form]);
 
   return (
     <FormScreen
@@ -140,14 +111,25 @@ function BusinessForm({ locales }: { locales: LocaleOptions }) {
         inputMode="decimal"
         maxLength={10}
       />
-      {renderSelect("country", "Country", listCountryChoices(locales))}
-      {renderSelect("timeZone", "Time zone", listTimeZoneChoices(locales))}
-      {renderSelect(
-        "currency",
-        "Currency",
-        listCurrencyChoices(locales),
-        "This can’t be changed after your first booking.",
-      )}
+      <FormSelectField
+        control={form.control}
+        name="country"
+        label="Country"
+        options={listCountryChoices(locales)}
+      />
+      <FormSelectField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        options={listTimeZoneChoices(locales)}
+      />
+      <FormSelectField
+        control={form.control}
+        name="currency"
+        label="Currency"
+        hint="This can’t be changed after your first booking."
+        options={listCurrencyChoices(locales)}
+      />
       <Text variant="caption" color="muted" align="center">
         Joining a team instead? Ask the owner to invite {account?.email ?? account?.phone}.
       </Text>
