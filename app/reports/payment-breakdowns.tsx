@@ -2,16 +2,17 @@ import type { ReactNode } from "react";
 
 import { Avatar, IconTile, ListGroup, SectionTitle, type IconName } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
-import type { LedgerSummary, LedgerTotals, MethodTotals, StaffTotals } from "@/lib/api/schema";
+import type { LedgerSummary, LedgerTotals, StaffTotals } from "@/lib/api/schema";
+import { PAYMENT_METHOD_LABELS, type PaymentMethod } from "@/lib/payment-labels";
 import { formatCount } from "@/lib/text";
 
 import { BarRow, calculateShare } from "./bar-row";
 
-export const PAYMENT_METHODS: Record<MethodTotals["method"], { label: string; icon: IconName }> = {
-  cash: { label: "Cash", icon: "cash" },
-  card: { label: "Card", icon: "credit-card-outline" },
-  zelle: { label: "Zelle", icon: "bank-transfer" },
-  clover: { label: "Clover", icon: "cash-register" },
+const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+  cash: "cash",
+  card: "credit-card-outline",
+  zelle: "bank-transfer",
+  clover: "cash-register",
 };
 
 interface TotalsRowProps {
@@ -45,8 +46,8 @@ export function MethodBreakdown({ title, payments }: { title: string; payments: 
         {payments.byMethod.map((part) => (
           <TotalsRow
             key={part.method}
-            leading={<IconTile icon={PAYMENT_METHODS[part.method].icon} size={40} />}
-            label={PAYMENT_METHODS[part.method].label}
+            leading={<IconTile icon={METHOD_ICONS[part.method]} size={40} />}
+            label={PAYMENT_METHOD_LABELS[part.method]}
             part={part}
             whole={payments.totals}
           />
