@@ -50,7 +50,7 @@ function CheckInForm({ booking, firstLineId, onFinished }: CheckInFormProps) {
   const lateMinutes = getOverdueMinutes([line], now);
 
   return (
-    <FormScreen title={TITLE} {...flow.submitProps}>
+    <FormScreen key={line.id} title={TITLE} {...flow.submitProps}>
       <LineCard line={line} progress={flow.progress} checkOut={checkOut} />
       {lateMinutes > 0 && (
         <Banner

@@ -94,7 +94,7 @@ function CheckOutForm({ booking, firstLineId }: { booking: BookingDetail; firstL
   }
 
   return (
-    <FormScreen title={TITLE} {...flow.submitProps}>
+    <FormScreen key={line.id} title={TITLE} {...flow.submitProps}>
       <LineCard line={line} progress={flow.progress} />
       <BalanceNotice booking={booking} />
       {missingCount > 0 && (
@@ -104,7 +104,7 @@ function CheckOutForm({ booking, firstLineId }: { booking: BookingDetail; firstL
           message={overrideReason ?? ""}
         />
       )}
-      {headCount}
+      {booking.status !== "checked_out" && headCount}
       {isOffSchedule(line, now) && (
         <TimingChoice line={line} value={getTiming(line)} onChange={setChosenTiming} />
       )}

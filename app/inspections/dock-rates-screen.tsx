@@ -68,7 +68,6 @@ export function DockRatesScreen() {
             <StepperRow
               icon="clock-outline"
               label="Grace period"
-              subtitle="No late fee this long"
               min={0}
               max={MAX_GRACE_MINUTES}
               step={5}

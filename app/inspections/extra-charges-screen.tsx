@@ -97,7 +97,7 @@ function ExtraChargesForm({ booking }: { booking: BookingDetail }) {
         ))}
       </ListGroup>
       <Text variant="caption" color="muted">
-        These come from the rates in Settings, before tax. Switch off any that you let go.
+        From the rates in Settings, before tax. Switch off any that you don’t want to charge.
       </Text>
     </FormScreen>
   );

@@ -7,11 +7,12 @@ import type { InspectionFlow } from "./use-inspection-flow";
 /** Inspects the current line as shown, and the others with nothing to report. */
 export function InspectAllButton({ flow, verb }: { flow: InspectionFlow; verb: string }) {
   if (flow.remainingCount < 2) return null;
+  const scope = flow.remainingCount === 2 ? "both" : `all ${flow.remainingCount}`;
   return (
     <Button
       variant="tonal"
       icon="check-all"
-      label={`All fine · ${verb} all ${flow.remainingCount}`}
+      label={`${flow.hasEdits ? "Others fine" : "All fine"} · ${verb} ${scope}`}
       isLoading={flow.isSubmittingAll}
       onPress={flow.submitAll}
     />

@@ -44,7 +44,8 @@ export function useInspectionFlow({
   const [edits, setEdits] = useState<Partial<Findings>>({});
   const [submittingScope, setSubmittingScope] = useState<"line" | "all" | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const { allowLeaving } = useDiscardGuard(Object.keys(edits).length > 0);
+  const hasEdits = Object.keys(edits).length > 0;
+  const { allowLeaving } = useDiscardGuard(hasEdits);
   const remainingLines = lines.slice(index);
   const [line, nextLine] = remainingLines;
 
@@ -92,6 +93,7 @@ export function useInspectionFlow({
   if (!line) return null;
   return {
     line,
+    hasEdits,
     remainingCount: remainingLines.length,
     progress: lines.length > 1 ? `${index + 1} of ${lines.length}` : undefined,
     findings: { ...getDefaultFindings(booking, line), ...edits },

@@ -33,6 +33,8 @@ class DevSettings(BaseSettings):
     port: int = 8000
     public_url: str | None = None
     demo: bool = True
+    # Every browser and test on this machine shares one client address.
+    client_rate_limit_factor: int = 100
     clock_start: AwareDatetime | None = None
 
 
@@ -48,8 +50,7 @@ async def serve(dev_settings: DevSettings, database_url: str) -> None:
         database_url=database_url,
         secret_key=SecretStr(DEV_SECRET_KEY),
         public_url=dev_settings.public_url or local_url,
-        # Every browser and test on this machine shares one client address.
-        client_rate_limit_factor=100,
+        client_rate_limit_factor=dev_settings.client_rate_limit_factor,
     )
     sender = RecordingSender(print_message)
     adapters = Adapters(
