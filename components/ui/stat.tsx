@@ -11,6 +11,8 @@ import { Text } from "./text";
 
 /** The most characters that fit in one row at the large size on a 360-point screen. */
 const MAX_LARGE_CHARACTER_COUNT = 16;
+/** Four columns no longer fit side by side above this scale. */
+const MAX_ROW_FONT_SCALE = 1.15;
 
 interface Stat {
   label: string;
@@ -29,10 +31,21 @@ export function StatRow({ stats }: { stats: Stat[] }) {
         <Fragment key={label}>
           {index > 0 && <View style={styles.separator} />}
           <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.cell}>
-            <Text variant={valueVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant={valueVariant}
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value}
             </Text>
-            <Text variant="caption" color="muted" align="center">
+            <Text
+              variant="caption"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            >
               {label}
             </Text>
           </View>
