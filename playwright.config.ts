@@ -17,6 +17,17 @@ function getTestDatabaseUrl(): string {
   return url.href;
 }
 
+// The server's clock restarts with each run, so rows from an earlier run would lie in its future.
+const DROP_DATABASE_SCRIPT =
+  "from dev.databases import drop_database, get_database_url; drop_database(get_database_url())";
+
+const SERVER_COMMAND = [
+  "npm run -s build:web -- --logLevel error",
+  "cd server",
+  `.venv/bin/python -c "${DROP_DATABASE_SCRIPT}"`,
+  ".venv/bin/python -m dev",
+].join(" && ");
+
 const reuseExistingServer = process.env.E2E_REUSE_SERVERS === "1";
 
 export default defineConfig({
@@ -41,9 +52,15 @@ export default defineConfig({
   webServer: [
     {
       name: "server",
-      command: "npm run -s build:web && cd server && .venv/bin/python -m dev",
+      command: SERVER_COMMAND,
       url: `${SERVER_URL}/health`,
-      env: { PORT: SERVER_PORT, DATABASE_URL: getTestDatabaseUrl(), DEMO: "0", CLOCK_START },
+      env: {
+        PORT: SERVER_PORT,
+        DATABASE_URL: getTestDatabaseUrl(),
+        HOST: "127.0.0.1",
+        DEMO: "0",
+        CLOCK_START,
+      },
       reuseExistingServer,
       timeout: 180_000,
     },
