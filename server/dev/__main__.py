@@ -1,10 +1,10 @@
 """The dev server: the real API with stand-ins for outside services, and a demo marina."""
 
-import asyncio
 import sys
 
 import psycopg
 import uvicorn
+import uvloop
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import AwareDatetime, SecretStr
 from pydantic_settings import BaseSettings
@@ -91,7 +91,7 @@ def main() -> None:
             " to postgresql://user:password@host:5432/slipway."
         )
     try:
-        asyncio.run(serve(DevSettings(), database_url))
+        uvloop.run(serve(DevSettings(), database_url))
     except KeyboardInterrupt:
         print("Server stopped.")
 
