@@ -89,7 +89,10 @@ describe("SwapOutScreen", () => {
       { fleetItemId: "spare", status: "free", price: "50.00", nextFreeAt: null },
     ]);
     const swap = mockApi.POST("/booking-lines/{id}/swaps", outBooking);
-    const { user } = await renderScreen(SwapOutScreen, { params, screens: { CheckOut: () => null } });
+    const { user } = await renderScreen(SwapOutScreen, {
+      params,
+      screens: { CheckOut: () => null },
+    });
     await user.press(await screen.findByLabelText(/^Swap for/));
     await user.press(await screen.findByRole("radio", { name: /^Spark 2/ }));
     await user.press(screen.getByRole("button", { name: "Check in and swap" }));

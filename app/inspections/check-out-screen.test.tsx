@@ -17,7 +17,10 @@ async function renderCheckOut(overrides: Partial<BookingDetail> = {}, options?: 
   const booking = buildBooking({ ...ON_TIME, signedWaiverCount: 1, ...overrides });
   mockApi.GET("/bookings/{id}", booking);
   const inspect = mockApi.POST("/booking-lines/{id}/inspections", booking);
-  const view = await renderScreen(CheckOutScreen, { params: { bookingId: booking.id }, ...options });
+  const view = await renderScreen(CheckOutScreen, {
+    params: { bookingId: booking.id },
+    ...options,
+  });
   await screen.findByText("Riders");
   const press = async (name: string | RegExp, role = "button") =>
     view.user.press(await screen.findByRole(role, { name }));
@@ -36,7 +39,10 @@ test("leads to signing while a rider has not signed", async () => {
   const { press, getCurrentRoute } = await renderCheckOut({ signedWaiverCount: 0 });
   expect(screen.getByText("Elena Sousa")).toBeVisible();
   await press("Sign waiver");
-  expect(getCurrentRoute()).toMatchObject({ name: "SignWaiver", params: { nextRoute: "CheckOut" } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: "SignWaiver",
+    params: { nextRoute: "CheckOut" },
+  });
 });
 
 test("unblocks when the head count is lowered to the signed riders", async () => {

@@ -70,7 +70,10 @@ describe("AdjustmentScreen", () => {
     await user.press(screen.getByRole("button", { name: "Damage" }));
     await user.press(screen.getByRole("button", { name: "Add to booking" }));
     await screen.findByText(/Charge added/);
-    expect(addAdjustment.mock.calls[0]?.[0].body).toMatchObject({ kind: "damage", amount: "150.00" });
+    expect(addAdjustment.mock.calls[0]?.[0].body).toMatchObject({
+      kind: "damage",
+      amount: "150.00",
+    });
   });
 
   test("names the largest possible discount", async () => {

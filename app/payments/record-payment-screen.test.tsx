@@ -66,7 +66,9 @@ test("sends the receipt to the customer's address", async () => {
   await press("Email receipt", "switch");
   await press("Record $110.00");
   await screen.findByText("$110.00 recorded");
-  expect(recordPayment.mock.calls[0]?.[0].body).toMatchObject({ receiptEmail: "elena@example.com" });
+  expect(recordPayment.mock.calls[0]?.[0].body).toMatchObject({
+    receiptEmail: "elena@example.com",
+  });
 });
 
 test("queues the payment while offline", async () => {
