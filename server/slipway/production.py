@@ -1,11 +1,12 @@
 """The production entry: `uvicorn --factory slipway.production:create_production_app`."""
 
+import os
 import sys
 from collections.abc import Callable
 from pathlib import Path
 
 from fastapi import FastAPI
-from pydantic import ImportString, ValidationError
+from pydantic import ImportString, ValidationError, field_validator
 
 from slipway.adapters.cards import CardGateway
 from slipway.adapters.clock import SystemClock
@@ -18,6 +19,7 @@ from slipway.core.logs import configure_logging
 from slipway.core.runtime import Adapters
 from slipway.core.settings import Settings
 from slipway.main import create_app
+from slipway.pages.responses import BUILD_DIRECTORY
 
 
 class ProductionSettings(Settings):
@@ -26,6 +28,14 @@ class ProductionSettings(Settings):
     sms_sender: ImportString[Callable[[], SmsSender]] | None = None
     push_sender: ImportString[Callable[[], PushSender]] | None = None
     card_gateway: ImportString[Callable[[], CardGateway]] | None = None
+
+    @field_validator("media_directory")
+    @classmethod
+    def require_writable_directory(cls, media_directory: Path) -> Path:
+        """It is never created here, since a missing one may be a volume that is not mounted."""
+        if not (media_directory.is_dir() and os.access(media_directory, os.W_OK)):
+            raise ValueError(f"{media_directory} is not an existing, writable directory")
+        return media_directory
 
 
 def create_adapters(settings: ProductionSettings) -> Adapters:
@@ -42,6 +52,8 @@ def create_adapters(settings: ProductionSettings) -> Adapters:
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    if not (BUILD_DIRECTORY / "embed.js").is_file():
+        sys.exit(f"{BUILD_DIRECTORY} has no web pages. Run `npm run build:web` first.")
     try:
         settings = ProductionSettings()
         adapters = create_adapters(settings)

@@ -1,11 +1,32 @@
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from slipway.core.settings import DatabaseSettings
 
-# JIT compilation costs more than any of this server's queries take to run.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off"
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation costs more than any of this server's queries take to run.
+    "jit": "off",
+    # Requests that wait for one business's stuck lock must not occupy the whole pool.
+    "lock_timeout": "10s",
+    # These free the locks of a server whose host vanished, or whose process hangs.
+    "tcp_keepalives_idle": "15s",
+    "tcp_keepalives_interval": "5s",
+    "tcp_keepalives_count": "3",
+    "idle_in_transaction_session_timeout": "5min",
+}
+CONNECTION_ARGUMENTS = {
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
+    "connect_timeout": 5,
+    # These end the wait for a database whose host vanished, as in a failover.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -20,5 +41,16 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,
-        connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
+        connect_args=CONNECTION_ARGUMENTS,
     )
+
+
+def describe_transient_error(error: Exception) -> str | None:
+    """One line for an outage, a timeout or a deadlock, which a retry can pass; otherwise None."""
+    if isinstance(error, PoolTimeoutError):
+        return "no pooled connection became free"
+    if isinstance(error, DBAPIError) and (
+        isinstance(error, OperationalError) or error.connection_invalidated
+    ):
+        return str(error.orig).partition("\n")[0]
+    return None

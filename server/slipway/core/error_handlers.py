@@ -9,9 +9,10 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ConfigDict
 from pydantic_core import to_json
-from sqlalchemy.exc import DataError, OperationalError, TimeoutError
+from sqlalchemy.exc import DataError, SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from slipway.core.database import describe_transient_error
 from slipway.core.errors import ApiError
 from slipway.core.schemas import ApiModel
 
@@ -42,7 +43,10 @@ def build_error_response(
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
-        return build_error_response(error.status_code, error.code, error.message, error.details)
+        response = build_error_response(error.status_code, error.code, error.message, error.details)
+        if retry_after_seconds := error.details.get("retryAfterSeconds"):
+            response.headers["Retry-After"] = str(retry_after_seconds)
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
@@ -68,8 +72,17 @@ def add_error_handlers(app: FastAPI) -> None:
         message = "request contains a NUL character or a number that the database cannot store"
         return build_error_response(422, "invalid_value", message)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(TimeoutError)
-    async def handle_database_outage(request: Request, error: Exception) -> Response:
-        logger.warning("database is unavailable: %s", error)
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(request: Request, error: SQLAlchemyError) -> Response:
+        description = describe_transient_error(error)
+        if description is None:
+            raise error
+        logger.warning("database is unavailable: %s", description)
         return build_error_response(503, "database_unavailable", "database is unavailable; retry")
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        # Starlette raises `error` again afterwards, so Uvicorn logs it and closes the connection.
+        response = build_error_response(500, "internal_error", "server failed; see its log")
+        response.headers["Connection"] = "close"
+        return response

@@ -5,7 +5,7 @@ MIN_SECRET_DISTINCT_CHARACTER_COUNT = 12
 
 
 class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=4)
