@@ -19,7 +19,7 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps) {
   return (
     <Input
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.placeholder}
+      placeholderTextColor={inputProps.editable === false ? colors.muted : colors.placeholder}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? "dark" : "light"}
       style={[styles.input, { color: colors.foreground }, style]}

@@ -70,4 +70,4 @@ export function StepperRow({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 28 } });
+const styles = StyleSheet.create({ value: { minWidth: 28, paddingHorizontal: 3 } });
