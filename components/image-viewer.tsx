@@ -1,4 +1,4 @@
-import { Image, type ImageSource } from "expo-image";
+import { Image, type ImageProps, type ImageSource } from "expo-image";
 import { Modal, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -14,12 +14,13 @@ const DOUBLE_TAP_SCALE = 2.5;
 
 interface ImageViewerProps {
   source: ImageSource;
+  cachePolicy: ImageProps["cachePolicy"];
   label: string;
   onClose: () => void;
 }
 
 /** A full-screen image with pinch and double-tap zoom. */
-export function ImageViewer({ source, label, onClose }: ImageViewerProps) {
+export function ImageViewer({ source, cachePolicy, label, onClose }: ImageViewerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gesture, zoomStyle } = useZoom();
@@ -36,7 +37,13 @@ export function ImageViewer({ source, label, onClose }: ImageViewerProps) {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.stage}>
             <Animated.View style={[styles.fill, zoomStyle]}>
-              <Image source={source} alt={label} contentFit="contain" style={styles.fill} />
+              <Image
+                source={source}
+                cachePolicy={cachePolicy}
+                alt={label}
+                contentFit="contain"
+                style={styles.fill}
+              />
             </Animated.View>
           </View>
         </GestureDetector>

@@ -17,12 +17,16 @@ interface MediaImageProps {
   /** What the image shows, such as "Check-out photo 1". */
   label: string;
   contentFit?: ImageContentFit;
+  /** Keeps the image out of the disk cache, as an ID photo requires. */
+  isSensitive?: boolean;
   /** The default is a 72-point square. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A thumbnail that opens full screen. After a failed download, a tap loads it again. */
-export function MediaImage({ mediaKey, uri, label, contentFit = "cover", style }: MediaImageProps) {
+export function MediaImage(props: MediaImageProps) {
+  const { mediaKey, uri, label, contentFit = "cover", isSensitive, style } = props;
+  const cachePolicy = isSensitive ? "none" : "disk";
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const source = useMemo<ImageSource>(
@@ -47,13 +51,19 @@ export function MediaImage({ mediaKey, uri, label, contentFit = "cover", style }
       <Touchable label={label} onPress={() => setIsViewerOpen(true)} style={[styles.frame, style]}>
         <Image
           source={source}
+          cachePolicy={cachePolicy}
           contentFit={contentFit}
           onError={() => setFailedSource(source)}
           style={StyleSheet.absoluteFill}
         />
       </Touchable>
       {isViewerOpen && (
-        <ImageViewer source={source} label={label} onClose={() => setIsViewerOpen(false)} />
+        <ImageViewer
+          source={source}
+          cachePolicy={cachePolicy}
+          label={label}
+          onClose={() => setIsViewerOpen(false)}
+        />
       )}
     </>
   );

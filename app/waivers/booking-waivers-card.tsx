@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Icon, ListGroup, ListRow, Row, SectionTitle } from "@/components/ui";
+import { Button, ListGroup, Row, SectionTitle } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useFormatters } from "@/hooks/use-formatters";
-import type { BookingDetail, WaiverSummary } from "@/lib/api/schema";
+import type { BookingDetail } from "@/lib/api/schema";
 import { countMissingWaivers, describeSignedCount } from "@/lib/waivers/messages";
 
 import { LinkQrSheet } from "./link-qr-sheet";
+import { UnsignedRow, WaiverRow } from "./rider-rows";
 import { SendLinkSheet } from "./send-link-sheet";
 import { listSignedRiders } from "./signed-riders";
 
@@ -33,11 +33,10 @@ export function BookingWaiversCard({ booking }: { booking: BookingDetail }) {
           <WaiverRow key={waiver.id} waiver={waiver} isCounted />
         ))}
         {listUnsignedTitles(booking).map((title) => (
-          <ListRow
+          <UnsignedRow
             key={title}
-            leading={<Icon name="signature-freehand" size={22} color="warning" />}
             title={title}
-            value={isOpen ? describeLinkState(booking) : "Not signed"}
+            status={isOpen ? describeLinkState(booking) : "Not signed"}
           />
         ))}
         {otherWaivers.map((waiver) => (
@@ -75,33 +74,6 @@ function describeLinkState({ waiverLinkSentAt, messages }: BookingDetail): strin
   const status = messages.filter(({ kind }) => kind === "waiver_link").at(-1)?.status;
   if (status === "pending") return "Sending link";
   return status === "failed" ? "Link not delivered" : "Not signed";
-}
-
-function WaiverRow({ waiver, isCounted }: { waiver: WaiverSummary; isCounted: boolean }) {
-  const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  const isVoid = waiver.status === "void";
-  const uncountedIcon = isVoid ? "cancel" : "check-decagram-outline";
-  const signedText = isCounted ? `Signed ${formatDate(waiver.signedAt, "short")}` : "Signed again";
-  const details = [
-    waiver.guardianName && `Guardian: ${waiver.guardianName}`,
-    !isVoid && waiver.cardLabel,
-  ];
-  return (
-    <ListRow
-      leading={
-        <Icon
-          name={isCounted ? "check-decagram" : uncountedIcon}
-          size={22}
-          color={isCounted ? "success" : "muted"}
-        />
-      }
-      title={waiver.riderName}
-      subtitle={details.filter(Boolean).join(" · ")}
-      value={isVoid ? "Void" : signedText}
-      onPress={() => navigation.navigate("WaiverDetail", { waiverId: waiver.id })}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,8 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import type { WaiverResponse } from "@/lib/api/schema";
 
+import { ID_CARD_ASPECT_RATIO } from "./id-card";
+
 /** Who signed, their ID and signature, and the audit details. */
 export function WaiverRecord({ waiver }: { waiver: WaiverResponse }) {
   const styles = useStyles();
@@ -35,12 +37,14 @@ export function WaiverRecord({ waiver }: { waiver: WaiverResponse }) {
         <MediaImage
           mediaKey={waiver.idPhotoKey}
           label="ID photo"
+          isSensitive
           contentFit="contain"
           style={styles.idPhoto}
         />
         <MediaImage
           mediaKey={waiver.signatureKey}
           label="Signature"
+          isSensitive
           contentFit="contain"
           style={styles.signature}
         />
@@ -65,6 +69,6 @@ export function WaiverRecord({ waiver }: { waiver: WaiverResponse }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  idPhoto: { width: "100%", height: 190 },
+  idPhoto: { width: "100%", height: "auto", aspectRatio: ID_CARD_ASPECT_RATIO },
   signature: { width: "100%", height: 96, backgroundColor: colors.paper },
 }));

@@ -19,6 +19,7 @@ import { showRequestError, type ErrorBody } from "./signing-errors";
 import {
   canGoBack,
   createSigningState,
+  isGuardianNeeded,
   listSteps,
   NO_ERRORS,
   UNSIGNED,
@@ -87,13 +88,6 @@ export class SigningFlow {
     this.setValues({ minors: minors.filter((_, position) => position !== index) });
   };
 
-  /** Turns the details that a rider under 18 entered into those of a guardian's child. */
-  switchToGuardian = (): void => {
-    const { signer } = this.state.values;
-    this.setValues({ mode: "minors", signer: EMPTY_PERSON, minors: [signer] });
-    this.store.setState(NO_ERRORS);
-  };
-
   goBack = (): void => {
     const { form, step, isSubmitting } = this.state;
     if (isSubmitting || !canGoBack(this.state)) return;
@@ -103,6 +97,7 @@ export class SigningFlow {
 
   /** Validates the current step, then advances or signs. */
   submitStep = async (): Promise<void> => {
+    if (isGuardianNeeded(this.state)) return this.switchToGuardian();
     const { step, values, form } = this.state;
     const errors = findErrors(this.state);
     const { card, errors: cardErrors } = parseCard(values.card);
@@ -134,6 +129,12 @@ export class SigningFlow {
     } finally {
       this.store.setState({ isSubmitting: false });
     }
+  }
+
+  /** Turns the details that a rider under 18 entered into those of a guardian's child. */
+  private switchToGuardian(): void {
+    this.setValues({ mode: "minors", signer: EMPTY_PERSON, minors: [this.state.values.signer] });
+    this.store.setState(NO_ERRORS);
   }
 
   private async loadAgreement(): Promise<void> {
@@ -192,7 +193,7 @@ function findErrors({ step, values }: SigningState): FieldErrors {
   if (step === "details") return parseParty(values).errors;
   const errors: FieldErrors = {};
   if (step === "agreement") {
-    if (!values.hasAccepted) errors.hasAccepted = "Tick the box to agree.";
+    if (!values.hasAccepted) errors.hasAccepted = "Check the box to agree.";
     if (!values.signature.some((stroke) => stroke.length > 1)) {
       errors.signature = FIELD_MESSAGES.empty_signature;
     }

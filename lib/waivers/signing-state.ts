@@ -83,7 +83,7 @@ export function isGuardianNeeded({ errors, values }: SigningState): boolean {
 
 const STEP_TITLES: Record<SigningStep, string> = {
   details: "Rider details",
-  agreement: "Rental agreement",
+  agreement: "Agreement",
   photo: "Photo ID",
   card: "Card on file",
 };
@@ -92,7 +92,9 @@ export function getSubtitle({ step, form, confirmation }: SigningState): string 
   return `${confirmation ? "Waiver signed" : STEP_TITLES[step]} · ${form.rentalDay}`;
 }
 
-export function getSubmitLabel({ step, form }: SigningState): string {
+export function getSubmitLabel(state: SigningState): string {
+  const { step, form } = state;
+  if (isGuardianNeeded(state)) return "Sign as their guardian";
   if (step === "details") return "Next: read and sign";
   if (step === "agreement") return "Next: photo of your ID";
   if (step === "card") return "Save card and finish";

@@ -1,7 +1,6 @@
 import { describeFleetItems, describeSignedCount } from "../../lib/waivers/messages";
 import { MAX_MINOR_COUNT, PARTY_MODE_OPTIONS, RELATIONSHIP_OPTIONS } from "../../lib/waivers/party";
 import type { StepProps } from "../../lib/waivers/signing-flow";
-import { isGuardianNeeded } from "../../lib/waivers/signing-state";
 import { Button } from "../shared/button";
 import { Card } from "../shared/card";
 import { ChipGroup } from "../shared/chip-group";
@@ -41,11 +40,6 @@ export function DetailsStep({ flow, state }: StepProps) {
         errors={errors}
         onChange={(signer) => flow.setValues({ signer })}
       >
-        {isGuardianNeeded(state) && (
-          <Button variant="secondary" onClick={flow.switchToGuardian}>
-            Sign as their guardian
-          </Button>
-        )}
         {isGuardian && (
           <div className="field">
             <span className="field-label">You are their</span>

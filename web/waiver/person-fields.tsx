@@ -24,6 +24,11 @@ type PersonFieldsProps = {
   children?: ComponentChildren;
 };
 
+/** Focusing an invalid field would leave the message below it under the action bar. */
+function revealError(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: "nearest" });
+}
+
 export function PersonFields(props: PersonFieldsProps) {
   const { title, path, country, values, errors, onChange, onRemove, children } = props;
   const errorId = useId();
@@ -79,7 +84,7 @@ export function PersonFields(props: PersonFieldsProps) {
           ))}
         </div>
         {dateError && (
-          <p id={errorId} className="field-error">
+          <p id={errorId} ref={revealError} className="field-error date-error">
             {dateError}
           </p>
         )}

@@ -17,6 +17,10 @@
   gap: 4px;
 }
 
+.date-error {
+  scroll-margin-bottom: 104px;
+}
+
 .agreement {
   display: grid;
   gap: 8px;

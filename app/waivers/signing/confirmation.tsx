@@ -75,7 +75,7 @@ export function Confirmation({ header, confirmation, onNextRider, onHandBack }: 
         isOpen={isCopyShown}
         onClose={() => setIsCopyShown(false)}
         title="Your signed waiver"
-        subtitle="Scan with your own phone to download the PDF"
+        subtitle="Scan with your own phone"
       >
         <QrCode value={copyUrl} label="QR code of your copy" size={250} />
       </Sheet>

@@ -13,7 +13,6 @@ import {
 import { describeFleetItems, describeSignedCount } from "@/lib/waivers/messages";
 import { MAX_MINOR_COUNT, PARTY_MODE_OPTIONS, RELATIONSHIP_OPTIONS } from "@/lib/waivers/party";
 import type { StepProps } from "@/lib/waivers/signing-flow";
-import { isGuardianNeeded } from "@/lib/waivers/signing-state";
 
 import { PersonFields } from "./person-fields";
 
@@ -51,13 +50,6 @@ export function DetailsStep({ flow, state }: StepProps) {
         errors={errors}
         onChange={(signer) => flow.setValues({ signer })}
       >
-        {isGuardianNeeded(state) && (
-          <Button
-            variant="secondary"
-            label="Sign as their guardian"
-            onPress={flow.switchToGuardian}
-          />
-        )}
         {isGuardian && (
           <Field label="You are their" error={errors.relationship}>
             <ChipRow wrap>

@@ -9,7 +9,7 @@ import { useServices } from "@/lib/services";
 import { describeIdPrivacy, ID_PHOTO_HINT } from "@/lib/waivers/messages";
 import type { StepProps } from "@/lib/waivers/signing-flow";
 
-const ID_CARD_ASPECT_RATIO = 1.586;
+import { ID_CARD_ASPECT_RATIO } from "../id-card";
 
 export function PhotoStep({ flow, state }: StepProps) {
   const styles = useStyles();
@@ -42,7 +42,12 @@ export function PhotoStep({ flow, state }: StepProps) {
             style={[styles.frame, photo && styles.filledFrame, Boolean(error) && styles.invalid]}
           >
             {photo ? (
-              <Image source={photo.uri} contentFit="contain" style={StyleSheet.absoluteFill} />
+              <Image
+                source={photo.uri}
+                cachePolicy="none"
+                contentFit="contain"
+                style={StyleSheet.absoluteFill}
+              />
             ) : (
               <Icon name="card-account-details-outline" size={64} color="placeholder" />
             )}

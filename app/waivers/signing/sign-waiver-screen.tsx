@@ -3,6 +3,7 @@ import { EmptyState, FormSkeleton, QueryState, Screen, StackHeader } from "@/com
 import { useBookingQuery } from "@/hooks/use-bookings";
 import { useWaiverFormQuery } from "@/hooks/use-waivers";
 import { isApiError } from "@/lib/api/errors";
+import { countMissingWaivers } from "@/lib/waivers/messages";
 
 import { SigningSteps } from "./signing-steps";
 
@@ -11,7 +12,9 @@ export function SignWaiverScreen({ navigation, route }: ScreenProps<"SignWaiver"
   const formQuery = useWaiverFormQuery(bookingId);
   const { data: booking } = useBookingQuery(bookingId);
 
-  function leaveScreen(isComplete: boolean) {
+  function leaveScreen(isCompleteOnDevice: boolean) {
+    // The last rider may have signed through the link meanwhile.
+    const isComplete = isCompleteOnDevice || (booking && countMissingWaivers(booking) === 0);
     // `popTo` replaces this screen when the route is not in the stack yet.
     if (nextRoute && isComplete) navigation.popTo(nextRoute, { bookingId }, { merge: true });
     else navigation.goBack();

@@ -18,6 +18,8 @@ import { PhotoStep } from "./photo-step";
 import { SigningHeader } from "./signing-header";
 import { useRiderLock } from "./use-rider-lock";
 
+const SIGNER_FIELDS_OFFSET = 160;
+
 interface SigningStepsProps {
   bookingId: string;
   form: WaiverForm;
@@ -45,9 +47,14 @@ export function SigningSteps({ bookingId, form, signerName, onHandBack }: Signin
     const { errors, cardErrors, submitError } = flow.store.getState();
     const errorPaths = Object.keys({ ...errors, ...cardErrors });
     if (errorPaths.length > 0 || submitError) playHaptic("error");
-    // Every field but the signer's own is near the end of its step.
-    if (errorPaths.some((path) => path.startsWith("signer"))) scrollRef.current?.scrollTo({ y: 0 });
-    else if (errorPaths.length > 0) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    if (errorPaths.length === 0) return;
+    // Only a guardian's own fields are too far from the end of their step to be seen from there.
+    const isAtTop = state.values.mode !== "self" && errorPaths[0]?.startsWith("signer");
+    requestAnimationFrame(() =>
+      isAtTop
+        ? scrollRef.current?.scrollTo({ y: SIGNER_FIELDS_OFFSET })
+        : scrollRef.current?.scrollToEnd(),
+    );
   }
 
   if (state.isClosed) {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 
 import {
   Button,
@@ -31,6 +31,9 @@ const VIEW_OPTIONS = [
   { value: "preview", label: "Preview" },
 ] as const;
 
+/** The height of the header, the switch, the hint and the action bar around the editor. */
+const SURROUNDING_HEIGHT = 370;
+
 interface TemplateEditorProps {
   title: string;
   template: WaiverTemplateResponse;
@@ -38,6 +41,7 @@ interface TemplateEditorProps {
 
 export function TemplateEditor({ title, template }: TemplateEditorProps) {
   const navigation = useNavigation();
+  const { height: windowHeight } = useWindowDimensions();
   const { dialogs } = useServices();
   const updateMutation = useUpdateWaiverTemplateMutation();
   const [text, setText] = useState(template.text);
@@ -129,13 +133,15 @@ export function TemplateEditor({ title, template }: TemplateEditorProps) {
         <TemplatePreview text={text} />
       ) : (
         <>
+          <Text variant="caption" color="muted">
+            Editing version {template.version}. Start a line with # for a heading or - for a bullet.
+          </Text>
           <TextField
-            label={`Agreement · version ${template.version}`}
-            aria-label="Agreement"
-            hint="Start a line with # for a heading, or - for a bullet."
+            label="Agreement"
+            hideLabel
             multiline
             scrollEnabled={false}
-            style={styles.editor}
+            style={{ minHeight: windowHeight - SURROUNDING_HEIGHT }}
             value={text}
             onChangeText={setText}
             onSelectionChange={(event) => {
@@ -159,7 +165,3 @@ export function TemplateEditor({ title, template }: TemplateEditorProps) {
 function describeExcess(excessLength: number): string {
   return `This is ${formatCount(excessLength, "character")} too long. Shorten it to save.`;
 }
-
-const styles = StyleSheet.create({
-  editor: { minHeight: 400, fontSize: 15 },
-});

@@ -43,7 +43,7 @@ class SignedAgreement:
 def build_block(block: AgreementBlock, width: float) -> list[Flowable]:
     if block.kind == "heading":
         heading = Text(block.text, SECTION_HEADING, space_after=4)
-        return [CondPageBreak(MIN_SECTION_HEIGHT), Spacer(0, 6), heading]
+        return [CondPageBreak(MIN_SECTION_HEIGHT), Spacer(0, 8), heading]
     if block.kind == "paragraph":
         return [Text(block.text, space_after=6)]
     if len(block.text) > MAX_INDENTED_BULLET_LENGTH:
