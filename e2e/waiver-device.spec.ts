@@ -33,6 +33,26 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name }).click();
 }
 
+test("check-out is blocked until the rider signs on the device", async ({
+  page,
+  business,
+  openApp,
+}) => {
+  const booking = await createBooking(business);
+  await openApp();
+  await pressButton(page, /Elena Sousa/);
+  await pressButton(page, "Check out Spark 1");
+  await expect(page.getByText("1 rider hasn’t signed")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Check out$/ })).toBeHidden();
+
+  await pressButton(page, "Sign waiver");
+  await signWaiverOnDevice(page);
+  await pressButton(page, /^Check out$/);
+  await expect
+    .poll(async () => (await business.readBooking(booking.id)).status)
+    .toBe("checked_out");
+});
+
 test("a signed waiver's PDF holds the text, name, signature, date and ID image", async ({
   page,
   business,

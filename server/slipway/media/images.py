@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from slipway.core.errors import InvalidFieldError
 
@@ -11,6 +11,16 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 25_000_000
 MAX_STORED_EDGE_PIXELS = 2000
 JPEG_QUALITY = 85
+# `ImageOps.exif_transpose` also rewrites the EXIF block, which fails if another tag is damaged.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -32,13 +42,14 @@ def decode_image(content: bytes) -> Image.Image:
             raise build_pixel_limit_error()
         bounds = (MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS)
         source.draft("RGB", bounds)
-        ImageOps.exif_transpose(source, in_place=True)
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
         # Converting 16-bit greyscale directly would clip nearly every value to white.
         pixels = source.point(lambda value: value / 257) if source.mode == "I;16" else source
         image = pixels.convert("RGBA" if source.has_transparency_data else "RGB")
     image.thumbnail(bounds)
     image.info.clear()
-    return image
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def normalize_image(content: bytes) -> EncodedFile:
@@ -47,7 +58,7 @@ def normalize_image(content: bytes) -> EncodedFile:
         image = decode_image(content)
     except Image.DecompressionBombError:
         raise build_pixel_limit_error() from None
-    except (OSError, SyntaxError, ValueError):
+    except (IndexError, OSError, SyntaxError, ValueError):
         message = f"file is not a complete image in one of formats={ACCEPTED_FORMATS}"
         raise InvalidFieldError("file", "invalid_image", message) from None
     output = BytesIO()

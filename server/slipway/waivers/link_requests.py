@@ -1,5 +1,6 @@
 """Sends the waiver link at a staff member's request."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
@@ -10,10 +11,12 @@ from slipway.bookings.responses import BookingCustomer
 from slipway.core.context import BusinessContext
 from slipway.core.errors import InvalidFieldError
 from slipway.core.phone import normalize_phone
+from slipway.core.rate_limits import RateLimit
 from slipway.core.schemas import EmailAddress
 from slipway.waivers.links import enqueue_waiver_link
 from slipway.waivers.requests import WaiverLinkCreate
 
+BUSINESS_LINK_LIMIT = RateLimit("waiver_link", 200, timedelta(hours=1))
 EMAIL_ADDRESS: TypeAdapter[str] = TypeAdapter(EmailAddress)
 
 

@@ -70,7 +70,8 @@ def enqueue_waiver_link(
     require_active_link(context, booking)
     if channel == "sms" and context.adapters.sms_sender is None:
         raise ConflictError("sms_not_connected", "no SmsSender is configured")
-    enqueue_message(context, channel, LINK_MESSAGE_KIND, recipient, booking_id=booking.id)
+    payload = {"customer_id": str(booking.customer_id)}
+    enqueue_message(context, channel, LINK_MESSAGE_KIND, recipient, payload, booking.id)
     record_history(context, booking, "waiver_link_sent", category=channel, subject_name=recipient)
 
 

@@ -45,6 +45,8 @@ async def send_waiver_link(context: BusinessContext, message: OutboxMessage) -> 
     booking = await context.session.get_one(Booking, message.booking_id)
     if not is_link_active(context, booking):
         raise MessageObsoleteError(f"booking_id={booking.id} no longer takes waivers")
+    if message.payload["customer_id"] != str(booking.customer_id):
+        raise MessageObsoleteError(f"booking_id={booking.id} now has another customer")
     if message.channel == "email":
         content = build_link_email(context, booking)
         email = build_email(message.recipient, build_email_brand(context), content)

@@ -8,12 +8,13 @@ from slipway.bookings.responses import BookingDetail
 from slipway.core.dependencies import ClientAddress
 from slipway.core.idempotency import Idempotency
 from slipway.core.parameters import RecordId
+from slipway.core.rate_limits import enforce_rate_limit
 from slipway.documents.schemas import PdfLink
 from slipway.waivers import public_router, records, template_router
 from slipway.waivers.agreement import prepare_agreement
 from slipway.waivers.copies import STAFF_COPY_LIFETIME, build_copy_url, read_file_name
 from slipway.waivers.form import read_waiver_form, require_open_booking
-from slipway.waivers.link_requests import request_waiver_link
+from slipway.waivers.link_requests import BUSINESS_LINK_LIMIT, request_waiver_link
 from slipway.waivers.links import build_waiver_url, require_active_link
 from slipway.waivers.models import Waiver
 from slipway.waivers.requests import WaiverCreate, WaiverLinkCreate, WaiverParty, WaiverVoid
@@ -67,6 +68,7 @@ async def get_waiver_link(context: StaffContext, booking_id: RecordId) -> Waiver
 async def send_waiver_link(
     context: StaffContext, idempotency: Idempotency, booking_id: RecordId, body: WaiverLinkCreate
 ) -> BookingDetail:
+    await enforce_rate_limit(context, BUSINESS_LINK_LIMIT, str(context.business.id))
     return await write_booking_once(
         context, idempotency, body, lambda: request_waiver_link(context, booking_id, body)
     )

@@ -1,6 +1,9 @@
-import pytest
-from PIL import ExifTags, Image
+from io import BytesIO
 
+import pytest
+from PIL import ExifTags, Image, ImageOps
+
+from slipway.media.images import decode_image
 from slipway.media.uploads import MAX_UPLOAD_BYTES
 from tests.media.images import build_image, open_image, upload_image
 from tests.support.api import read_error
@@ -25,6 +28,24 @@ async def test_rotated_photo_is_stored_upright_without_metadata(owner):
     response = await upload_and_download(owner, content)
     assert open_image(response.content).size == (200, 320)
     assert b"Secret" not in response.content
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_each_orientation_gives_the_pixels_that_a_viewer_shows(orientation):
+    exif, output = Image.Exif(), BytesIO()
+    exif[ExifTags.Base.Orientation] = orientation
+    Image.frombytes("RGB", (3, 2), bytes(range(18))).save(output, "PNG", exif=exif)
+    expected_image = ImageOps.exif_transpose(open_image(output.getvalue()))
+    assert decode_image(output.getvalue()).tobytes() == expected_image.tobytes()
+
+
+async def test_rotated_photo_with_a_damaged_tag_is_accepted(owner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Cam"
+    # Renumbers the text tag Make as XResolution, which must be a rational.
+    content = build_image(exif=exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a"))
+    assert open_image((await upload_and_download(owner, content)).content).size == (200, 320)
 
 
 async def test_large_photo_is_scaled_down(owner):

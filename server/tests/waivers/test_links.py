@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import read_error
+from tests.support.api import build_edit, read_error, read_json
 from tests.waivers.signing import build_person, read_link_token
 
 
@@ -54,6 +54,17 @@ async def test_queued_link_is_not_sent_after_cancellation(owner, booking, sender
     await dispatch_outbox()
     assert list_link_messages(sender) == []
     assert (await owner.get_booking(booking))["messages"][0]["status"] == "cancelled"
+
+
+async def test_queued_link_is_not_sent_to_a_replaced_customer(
+    owner, booking, sender, dispatch_outbox
+):
+    await post_link(owner, booking, channel="email")
+    customer = await owner.post_json("/customers", {"name": "Tom", "phone": "(202) 555-0199"})
+    edit = build_edit(booking) | {"customerId": customer["id"]}
+    read_json(await owner.put(f"/bookings/{booking['id']}", json=edit))
+    await dispatch_outbox()
+    assert list_link_messages(sender) == []
 
 
 async def test_cancelled_booking_cannot_be_signed(signer, owner, booking):
