@@ -89,8 +89,7 @@ export function resetMockApi(): void {
   routes = [];
 }
 
-export const fetchFromMockApi: typeof fetch = async (input, init) => {
-  const request = input instanceof Request ? input : new Request(input, init);
+async function handleRequest(request: Request): Promise<Response> {
   const { pathname, searchParams } = new URL(request.url);
   const [route] = routes
     .filter(({ method, pattern }) => method === request.method && pattern.test(pathname))
@@ -105,4 +104,13 @@ export const fetchFromMockApi: typeof fetch = async (input, init) => {
     headers: Object.fromEntries(request.headers),
   });
   return result instanceof MockFailure ? result.createResponse() : createJsonResponse(200, result);
-};
+}
+
+export const fetchFromMockApi: typeof fetch = (input, init) =>
+  new Promise((resolve, reject) => {
+    init?.signal?.addEventListener("abort", () => reject(new Error("Request was aborted")));
+    handleRequest(input instanceof Request ? input : new Request(input, init)).then(
+      resolve,
+      reject,
+    );
+  });

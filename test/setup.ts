@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 
 import { DEFAULT_NOW, setNow } from "./clock";
 import { fetchFromMockApi, resetMockApi } from "./mock-api";
@@ -8,6 +8,9 @@ import { fetchFromMockApi, resetMockApi } from "./mock-api";
 process.env.EXPO_PUBLIC_API_URL = "https://api.slipway.test";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query notifies its observers from a timer, outside any `act` scope of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   setNow(DEFAULT_NOW);

@@ -26,8 +26,7 @@ test("rejects with the status, code and details of an error response", async () 
 
 test("rejects with a NetworkError after the timeout", async () => {
   jest.useFakeTimers();
-  globalThis.fetch = (_request, init) =>
-    new Promise((_resolve, reject) => init?.signal?.addEventListener("abort", reject));
+  mockApi.GET("/changes", () => new Promise(() => {}));
   const result = requestRevision().catch((error) => error);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   expect(await result).toBeInstanceOf(NetworkError);
