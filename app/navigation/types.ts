@@ -30,7 +30,7 @@ export interface StackParams {
   CheckOut: { bookingId: string; lineId?: string };
   CheckIn: { bookingId: string; lineId?: string };
   DockRates: undefined;
-  SignWaiver: { bookingId: string; nextRoute?: "CheckOut" };
+  SignWaiver: { bookingId: string; nextRoute?: "CheckOut"; riderCount?: number };
   WaiverTemplate: undefined;
   BookingDocuments: { bookingId: string; kind?: "invoice" | "receipt" };
   BusinessDetails: undefined;
