@@ -24,6 +24,7 @@ export const BOOKING_ERROR_MESSAGES: ErrorMessages = {
   line_out: "A craft that is out can only have its return time changed.",
   no_show_too_early: "A booking can be marked no-show from an hour after its start.",
   booking_has_payments: "This booking has payments, so it can only be cancelled.",
+  booking_has_invoice: "This booking has an invoice, so it can only be cancelled.",
   subtotal_negative: "The discount is larger than the new price. Remove the discount first.",
   duplicate_fleet_item: ({ fleetItemName }) =>
     `${String(fleetItemName)} is on this booking twice at the same time.`,

@@ -44,7 +44,7 @@ it.each([
   ["Check in", OUT_BOOKING, { name: "CheckIn", params: PARAMS }],
   ["Record payment", {}, { name: "RecordPayment", params: PARAMS }],
   ["Invoice", {}, { name: "BookingDocuments", params: { ...PARAMS, kind: "invoice" } }],
-  ["Swap Spark 1", OUT_BOOKING, { name: "CheckIn", params: { ...PARAMS, lineId: "line-1" } }],
+  ["Swap Spark 1", OUT_BOOKING, { name: "SwapOut", params: { ...PARAMS, lineId: "line-1" } }],
 ])("navigates from %s (case %#)", async (label, overrides, expectedRoute) => {
   const { pressButton, getCurrentRoute } = await renderDetail(overrides);
 

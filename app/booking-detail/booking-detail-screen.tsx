@@ -49,7 +49,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   }
 
   function swapLine(line: BookingLineDetail) {
-    if (line.state === "out") navigation.navigate("CheckIn", { bookingId, lineId: line.id });
+    if (line.state === "out") navigation.navigate("SwapOut", { bookingId, lineId: line.id });
     else setSheet({ kind: "swap", line });
   }
 

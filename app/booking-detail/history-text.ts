@@ -3,6 +3,7 @@
 import type { IconName, Tone } from "@/components/ui";
 import type { FieldChange, HistoryEntryResponse } from "@/lib/api/schema";
 import type { Formatters } from "@/lib/formatters";
+import { ADJUSTMENT_KIND_LABELS, PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
 import { formatDuration } from "@/lib/time";
 
 interface EntryStyle {
@@ -33,8 +34,8 @@ export const ENTRY_STYLES: Record<HistoryEntryResponse["kind"], EntryStyle> = {
     icon: "tag-minus-outline",
     tone: "primary",
   },
-  checked_out: { title: "Checked out", icon: "export", tone: "checkedOut" },
-  checked_in: { title: "Checked in", icon: "import", tone: "checkedOut" },
+  checked_out: { title: "Checked out", icon: "logout", tone: "checkedOut" },
+  checked_in: { title: "Checked in", icon: "login", tone: "checkedOut" },
   line_swapped: { title: "Craft swapped", icon: "swap-horizontal", tone: "primary" },
   waiver_link_sent: { title: "Waiver link sent", icon: "send-outline", tone: "info" },
   waiver_signed: { title: "Waiver signed", icon: "draw", tone: "success" },
@@ -78,10 +79,10 @@ function describeChange(
   return `${label}: ${values.join(" → ")}`;
 }
 
-/** "lost_item" becomes "Lost item". */
-function formatCategory(category: string): string {
-  return category.charAt(0).toUpperCase() + category.slice(1).replaceAll("_", " ");
-}
+const CATEGORY_LABELS: Record<string, string> = {
+  ...PAYMENT_METHOD_LABELS,
+  ...ADJUSTMENT_KIND_LABELS,
+};
 
 export function describeEntryDetails(
   { kind, details }: HistoryEntryResponse,
@@ -92,7 +93,7 @@ export function describeEntryDetails(
   const summary = [
     subjectName,
     amount && amountPrefix + formatters.formatMoney(amount),
-    category && formatCategory(category),
+    category && CATEGORY_LABELS[category],
   ];
   return [
     summary.filter(Boolean).join(" · "),

@@ -1,29 +1,31 @@
 """Finds bookings by number, or by a part of the customer's name, phone or email.
 
-Each source of candidates is limited and indexed, so the cost does not grow with the history.
+Every source of candidates reads a bounded number of rows, so the cost barely grows with the
+history. Text that matches more than `MAX_INDEX_MATCH_COUNT` customers is searched completely only
+among the recent ones and the current bookings.
 """
 
 import re
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Executable,
-    Select,
+    FromClause,
     Text,
     Uuid,
     and_,
     any_,
     bindparam,
+    literal_column,
+    or_,
     select,
     true,
     union,
 )
-from sqlalchemy.orm import Mapped
 from sqlmodel import col
 
 from slipway.bookings.models import Booking
@@ -34,66 +36,93 @@ from slipway.core.search import split_search_terms
 from slipway.customers.models import Customer
 
 MAX_RESULT_COUNT = 20
-MIN_TEXT_LENGTH = 2
-# Bookings that start this close to now are found even if many newer customers match too.
+MAX_INDEX_MATCH_COUNT = 200
+RECENT_CUSTOMER_COUNT = 500
 CURRENT_WINDOW = timedelta(hours=18)
+MIN_TEXT_LENGTH = 2
+TRIGRAM_LENGTH = 3
 BOOKING_NUMBER = re.compile(r"(?P<prefix>#)?\s*(?P<digits>[0-9]{1,9})")
 
-CandidateSelect = Select[UUID, int, datetime]
 SELECT_CANDIDATES = select(col(Booking.id), col(Booking.number), col(Booking.starts_at)).where(
     match_tenant(Booking)
 )
 SELECT_BY_NUMBER = SELECT_CANDIDATES.where(col(Booking.number) == bindparam("number"))
+SELECT_CUSTOMERS = select(
+    col(Customer.id), col(Customer.last_active_at), col(Customer.search_text)
+).where(match_tenant(Customer, include_deleted=True))
 SELECT_SUMMARIES_BY_ID = SELECT_SUMMARIES.where(
     col(Booking.id) == any_(bindparam("booking_ids", type_=ARRAY(Uuid)))
 )
 
 
-def match_patterns(search_text: Mapped[Any], pattern_count: int) -> ColumnElement[bool]:
-    # The best index depends on how common a pattern is, so the planner must see its value.
-    patterns = (
-        bindparam(f"pattern_{index}", type_=Text, literal_execute=True)
-        for index in range(pattern_count)
-    )
-    return and_(*(search_text.like(pattern, escape="/") for pattern in patterns))
+def match_patterns(search_text: Any, names: list[str]) -> ColumnElement[bool]:
+    # A subquery hides each pattern from the planner, whose estimates for substrings are so rough
+    # that it would scan a whole table for some names.
+    patterns = (select(bindparam(name, type_=Text)).scalar_subquery() for name in names)
+    return and_(*(search_text.like(pattern) for pattern in patterns))
 
 
-def limit_to_latest(statement: CandidateSelect) -> CandidateSelect:
-    return statement.order_by(col(Booking.starts_at).desc()).limit(MAX_RESULT_COUNT)
+def inline_limit(row_count: int) -> ColumnElement[int]:
+    """A literal, so that a prepared plan knows it."""
+    return literal_column(str(row_count))
+
+
+def select_matching_customers(names: list[str]) -> FromClause:
+    recent = SELECT_CUSTOMERS.order_by(col(Customer.last_active_at).desc())
+    recent_customers = recent.limit(inline_limit(RECENT_CUSTOMER_COUNT)).subquery()
+    indexed = SELECT_CUSTOMERS.where(match_patterns(Customer.search_text, [*names, "anchor"]))
+    matches = union(
+        select(*recent_customers.c).where(match_patterns(recent_customers.c.search_text, names)),
+        indexed.limit(inline_limit(MAX_INDEX_MATCH_COUNT)),
+    ).subquery()
+    latest = select(matches.c.id).order_by(matches.c.last_active_at.desc())
+    return latest.limit(inline_limit(MAX_RESULT_COUNT)).subquery()
 
 
 @cache
-def build_candidate_select(pattern_count: int) -> Executable:
-    matches_customer = match_patterns(col(Customer.search_text), pattern_count)
-    customers = (
-        select(col(Customer.id))
-        .where(match_tenant(Customer, include_deleted=True), matches_customer)
-        .order_by(col(Customer.last_active_at).desc())
-        .limit(MAX_RESULT_COUNT)
-        .subquery()
-    )
-    customer_bookings = limit_to_latest(
+def build_candidate_select(term_count: int) -> Executable:
+    names = [f"pattern_{index}" for index in range(term_count)]
+    customers = select_matching_customers(names)
+    customer_bookings = (
         SELECT_CANDIDATES.where(col(Booking.customer_id) == customers.c.id)
-    ).lateral()
+        .order_by(col(Booking.starts_at).desc())
+        .limit(inline_limit(MAX_RESULT_COUNT))
+        .lateral()
+    )
+    contact_bookings = SELECT_CANDIDATES.where(
+        match_patterns(Booking.contact_search_text, [*names, "anchor"])
+    )
+    matches_customer = select(match_patterns(Customer.search_text, names)).where(
+        col(Customer.id) == Booking.customer_id
+    )
+    current_bookings = SELECT_CANDIDATES.where(
+        col(Booking.starts_at).between(bindparam("window_start"), bindparam("window_end")),
+        or_(match_patterns(Booking.contact_search_text, names), matches_customer.scalar_subquery()),
+    )
     return union(
         SELECT_BY_NUMBER,
         select(
             customer_bookings.c.id, customer_bookings.c.number, customer_bookings.c.starts_at
         ).select_from(customers.join(customer_bookings, true())),
-        limit_to_latest(
-            SELECT_CANDIDATES.where(match_patterns(col(Booking.contact_search_text), pattern_count))
-        ),
-        SELECT_CANDIDATES.where(
-            col(Booking.starts_at).between(bindparam("window_start"), bindparam("window_end")),
-            select(matches_customer)
-            .where(col(Customer.id) == Booking.customer_id)
-            .scalar_subquery(),
-        ),
+        contact_bookings.limit(inline_limit(MAX_INDEX_MATCH_COUNT)),
+        current_bookings,
     )
 
 
 def build_pattern(term: str) -> str:
-    return "%{}%".format(re.sub(r"[/%_]", r"/\g<0>", term))
+    return "%{}%".format(re.sub(r"[\\%_]", r"\\\g<0>", term))
+
+
+def build_anchor_pattern(terms: list[str]) -> str | None:
+    """A pattern that the trigram index can narrow down, or None if `terms` allow none.
+
+    A word of under three characters has a trigram only at the start of a word, as in " wu".
+    """
+    words = re.findall(r"[a-z0-9]+", " ".join(reversed(terms)))
+    if not words:
+        return None
+    word = max(words, key=len)
+    return build_pattern(word if len(word) >= TRIGRAM_LENGTH else f" {word}")
 
 
 async def search_bookings(context: BusinessContext, search: str) -> list[BookingSummary]:
@@ -109,6 +138,7 @@ async def search_bookings(context: BusinessContext, search: str) -> list[Booking
         number=number,
         window_start=context.now - CURRENT_WINDOW,
         window_end=context.now + CURRENT_WINDOW,
+        anchor=build_anchor_pattern(terms),
         **{f"pattern_{index}": build_pattern(term) for index, term in enumerate(terms)},
     )
     ranked_rows = sorted(

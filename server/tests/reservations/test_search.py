@@ -4,7 +4,9 @@ import pytest
 
 from slipway.bookings.creation import create_booking
 from slipway.bookings.requests import BookingInput
-from slipway.reservations.search import MAX_RESULT_COUNT
+from slipway.customers.schemas import CustomerContact
+from slipway.customers.service import create_customer
+from slipway.reservations.search import MAX_RESULT_COUNT, RECENT_CUSTOMER_COUNT
 from tests.support.api import build_booking, read_json
 from tests.support.clock import TEST_DATE, get_iso_time
 
@@ -86,3 +88,15 @@ async def test_deleted_booking_is_not_found(owner, booking):
 async def test_other_business_finds_nothing(other_owner, booking):
     assert await search_numbers(other_owner, "elena") == []
     assert await search_numbers(other_owner, str(booking["number"])) == []
+
+
+@pytest.mark.parametrize("search", ["li wu", "wu", "555 7788"])
+async def test_customer_beyond_recent_ones_is_found(owner, jet_ski, open_context, clock, search):
+    customer = JOSE | {"name": "Li Wu"}
+    expected = await owner.create_booking(jet_ski, startsAt=get_start(-400), customer=customer)
+    clock.advance(minutes=1)
+    async with open_context() as context:
+        for index in range(RECENT_CUSTOMER_COUNT):
+            create_customer(context, CustomerContact(name=f"Guest {index}", phone="2025550142"))
+
+    assert await search_numbers(owner, search) == [expected["number"]]
