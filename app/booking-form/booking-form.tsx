@@ -10,7 +10,9 @@ import type { FleetItem } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
+import { getErrorMessage } from "@/lib/api/error-messages";
 import type { BookingDetail } from "@/lib/api/schema";
+import { BOOKING_ERROR_MESSAGES } from "@/lib/booking-conflicts";
 
 import { ConflictPanel } from "./conflict-panel";
 import { CustomerSection } from "./customer-section";
@@ -53,7 +55,7 @@ export function BookingForm({
   editedBooking,
   onLoadLatest,
 }: BookingFormProps) {
-  const { parsePhone, formatDateTime } = useFormatters();
+  const { parsePhone, formatDate, formatDateTime, toDateTime } = useFormatters();
   const isOnline = useIsOnline();
   const now = useNow().toJSDate().toISOString();
   const form = useForm<BookingFormValues>({
@@ -101,12 +103,22 @@ export function BookingForm({
   const hasStarted = editedBooking?.status === "checked_out";
   const newLineOffsetMs = hasStarted ? Math.max(Date.parse(now) - Date.parse(startsAt), 0) : 0;
 
+  function describeStart(): string | undefined {
+    if (hasStarted) return `Started ${formatDateTime(startsAt)}`;
+    if (!chosenStart) return undefined;
+    return formatDate(
+      chosenStart,
+      toDateTime(chosenStart).year === toDateTime(now).year ? "long" : "full",
+    );
+  }
+
   function getBarMessage(): string | null {
     if (!isOnline)
       return editedBooking
         ? "You’re offline. Changes need a connection."
         : "You’re offline. New bookings need a connection.";
-    return isConflictError && conflicts.length > 0 ? null : errorMessage;
+    if (errorMessage) return isConflictError && conflicts.length > 0 ? null : errorMessage;
+    return quoteQuery.error && getErrorMessage(quoteQuery.error, BOOKING_ERROR_MESSAGES);
   }
 
   return (
@@ -123,6 +135,7 @@ export function BookingForm({
             lineCount={lines.length + returnedLines.length}
             quote={quote}
             isOutdated={quoteQuery.isPlaceholderData}
+            hasConflict={conflicts.length > 0}
           />
         }
         scrollRef={scrollRef}
@@ -138,12 +151,9 @@ export function BookingForm({
             )}
             <CustomerSection />
           </View>
+          <SectionTitle title={hasStarted ? "Length" : "When"} detail={describeStart()} />
           <Column gap="sm">
-            {hasStarted ? (
-              <SectionTitle title="Length" detail={`Started ${formatDateTime(startsAt)}`} />
-            ) : (
-              <StartPicker isEditing={editedBooking !== undefined} />
-            )}
+            {!hasStarted && <StartPicker isEditing={editedBooking !== undefined} />}
             <DurationPicker fleetItems={fleetItems} startsAt={startsAt} />
           </Column>
           <View {...getSectionProps("fleet")}>

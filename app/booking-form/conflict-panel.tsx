@@ -52,12 +52,13 @@ function ConflictRow({ conflict }: { conflict: BookingConflict }) {
   const formatters = useFormatters();
   const { bookingId, bookingNumber, customerName, fleetItemName, startsAt, endsAt, lineState } =
     conflict;
-  if (!bookingId || !startsAt || !endsAt)
-    return <ListRow title={describeConflict(conflict, formatters)} />;
+  if (!startsAt || !endsAt) return <ListRow title={describeConflict(conflict, formatters)} />;
+  const time = formatters.formatTimeRange(startsAt, endsAt);
+  if (!bookingId) return <ListRow title={`${fleetItemName} is closed`} subtitle={time} />;
   return (
     <ListRow
       title={`${customerName} · #${bookingNumber}`}
-      subtitle={`${fleetItemName} · ${lineState === "out" ? "Out, " : ""}${formatters.formatTimeRange(startsAt, endsAt)}`}
+      subtitle={`${fleetItemName} · ${lineState === "out" ? "Out, " : ""}${time}`}
       onPress={() => navigation.navigate("BookingDetail", { bookingId })}
     />
   );

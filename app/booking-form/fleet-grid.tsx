@@ -93,10 +93,12 @@ export function FleetGrid({
 
   return (
     <Column gap="sm">
-      <SectionTitle
-        title={`Craft for ${formatters.formatTimeRange(startsAt, endsAt)}`}
-        detail={availability && `${freeIds.length} free`}
-      />
+      <View style={styles.title}>
+        <SectionTitle
+          title={`Craft for ${formatters.formatTimeRange(startsAt, endsAt)}`}
+          detail={availability && `${freeIds.length} free`}
+        />
+      </View>
       {linesError && (
         <Text role="alert" variant="caption" color="error">
           {linesError}
@@ -184,5 +186,6 @@ function CountChoices({ type, maxCount, selectedCount, onSelect }: CountChoicesP
 }
 
 const styles = StyleSheet.create({
+  title: { marginBottom: spacing.xs },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
 });

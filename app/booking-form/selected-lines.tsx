@@ -1,16 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import {
-  Banner,
-  Button,
-  Column,
-  IconButton,
-  ListGroup,
-  Row,
-  Skeleton,
-  Text,
-} from "@/components/ui";
+import { Banner, Button, Column, IconButton, ListGroup, Row, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import type { FleetItem } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -112,16 +103,10 @@ function SelectedLine({
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          {quoteLine ? (
-            <Text variant="caption" color="muted">
-              {formatMoney(quoteLine.price)}
-              {line.offsetMs !== 0 && ` · from ${formatTime(startsAt)}`}
-            </Text>
-          ) : (
-            <Column style={styles.priceSkeleton}>
-              <Skeleton width={48} height={12} />
-            </Column>
-          )}
+          <Text variant="caption" color="muted">
+            {quoteLine ? formatMoney(quoteLine.price) : "–"}
+            {line.offsetMs !== 0 && ` · from ${formatTime(startsAt)}`}
+          </Text>
         </Column>
         <Button
           variant="tonal"
@@ -153,6 +138,5 @@ function SelectedLine({
 const styles = StyleSheet.create({
   row: { paddingLeft: 14, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   rowWithoutRemove: { paddingRight: 14 },
-  priceSkeleton: { paddingVertical: 3 },
   suggestion: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 });

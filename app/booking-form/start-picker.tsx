@@ -1,4 +1,4 @@
-import { IconButton, SectionTitle, Text } from "@/components/ui";
+import { Chip, ChipRow, IconButton, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { useBusiness } from "@/hooks/use-session";
@@ -53,30 +53,26 @@ export function StartPicker({ isEditing }: { isEditing: boolean }) {
 
   return (
     <>
-      <SectionTitle
-        title="When"
-        detail={
-          date ? formatDate(date, toDateTime(date).year === now.year ? "long" : "full") : undefined
-        }
-      />
-      <ChoiceRow
-        choices={[
-          {
-            label: isEditing ? "Now" : "Walk-up",
-            icon: "lightning-bolt",
-            isSelected: date === null,
-            onPress: () => setStartsAt(null),
-          },
-          { label: "Today", isSelected: date === today, onPress: () => selectDate(today) },
-          { label: "Tomorrow", isSelected: date === tomorrow, onPress: () => selectDate(tomorrow) },
-          {
-            label: isOtherDate ? formatDate(date, "short") : "Date",
-            icon: "calendar-blank-outline",
-            isSelected: isOtherDate,
-            onPress: () => void pickDate(),
-          },
-        ]}
-      />
+      <ChipRow fill>
+        <Chip
+          icon="lightning-bolt"
+          label={isEditing ? "Now" : "Walk-up"}
+          isSelected={date === null}
+          onPress={() => setStartsAt(null)}
+        />
+        <Chip label="Today" isSelected={date === today} onPress={() => selectDate(today)} />
+        <Chip
+          label="Tomorrow"
+          isSelected={date === tomorrow}
+          onPress={() => selectDate(tomorrow)}
+        />
+        <Chip
+          icon={isOtherDate ? undefined : "calendar-blank-outline"}
+          label={isOtherDate ? formatDate(date, "short") : "Date"}
+          isSelected={isOtherDate}
+          onPress={() => void pickDate()}
+        />
+      </ChipRow>
       {startsAt && (
         <ChoiceRow
           key={date}

@@ -10,12 +10,14 @@ interface TotalSummaryProps {
   quote: Quote | undefined;
   /** Whether `quote` is for earlier values of the form. */
   isOutdated: boolean;
+  hasConflict: boolean;
 }
 
-export function TotalSummary({ lineCount, quote, isOutdated }: TotalSummaryProps) {
+export function TotalSummary({ lineCount, quote, isOutdated, hasConflict }: TotalSummaryProps) {
   const { formatMoney } = useFormatters();
   const tax = quote && getAmountSign(quote.tax) > 0 ? ` · incl. ${formatMoney(quote.tax)} tax` : "";
-  const caption = lineCount === 0 ? "No craft yet" : `${lineCount} craft${tax}`;
+  const lineCaption = lineCount === 0 ? "No craft yet" : `${lineCount} craft${tax}`;
+  const caption = hasConflict ? "Not free at that time" : lineCaption;
   const total = lineCount === 0 ? formatMoney("0") : quote && formatMoney(quote.total);
   return (
     <Column
@@ -24,7 +26,7 @@ export function TotalSummary({ lineCount, quote, isOutdated }: TotalSummaryProps
       aria-label={`Total ${total ?? "not known yet"}, ${caption}`}
       style={styles.summary}
     >
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color={hasConflict ? "error" : "muted"} numberOfLines={1}>
         {caption}
       </Text>
       <Text

@@ -15,6 +15,9 @@ import type { TodayRow } from "./today-rows";
 /** From this window height, the list opens with two rows above the now line instead of one. */
 const TALL_WINDOW_HEIGHT = 720;
 
+/** Shows the edge of the previous card, so that the list visibly continues above. */
+const PEEK_HEIGHT = 22;
+
 interface FinishedToggleProps {
   showFinished: boolean;
   onToggleFinished: () => void;
@@ -35,7 +38,7 @@ export function TodayList({ rows, onRefresh, ...toggleProps }: TodayListProps) {
       rows.findIndex((row) => row.kind === "nowLine") - (height < TALL_WINDOW_HEIGHT ? 1 : 2);
     // Hiding a single row would gain too little.
     if (index > 1)
-      void listRef.current?.scrollToIndex({ index, viewOffset: -spacing.xs, animated: false });
+      void listRef.current?.scrollToIndex({ index, viewOffset: -PEEK_HEIGHT, animated: false });
   }
 
   function renderRow({ item: row }: { item: TodayRow }) {

@@ -10,8 +10,9 @@ from slipway.bookings.models import Booking
 from slipway.bookings.planning import plan_booking
 from slipway.bookings.pricing import calculate_line_price
 from slipway.bookings.requests import QuoteRequest
+from slipway.business.models import Business
 from slipway.core.context import BusinessContext
-from slipway.core.dates import truncate_to_minute
+from slipway.core.dates import get_local_date, truncate_to_minute
 from slipway.fleet.ordering import get_fleet_sort_key
 from slipway.reservations.fleet_availability import (
     BlockIndex,
@@ -20,6 +21,7 @@ from slipway.reservations.fleet_availability import (
     list_offered_items,
 )
 from slipway.reservations.schemas import BookingAlternatives, Replacement
+from slipway.widget.slots import get_opening_range
 
 MAX_EARLIER_SHIFT = timedelta(hours=12)
 MAX_LATER_SHIFT = timedelta(days=7)
@@ -37,19 +39,45 @@ def find_shifted_overlaps(
     ]
 
 
-def find_later_shift(slots: Sequence[Slot], index: BlockIndex, now: datetime) -> timedelta | None:
+def is_open_at(business: Business, starts_at: datetime) -> bool:
+    opening_range = get_opening_range(business, get_local_date(starts_at, business.time_zone))
+    return opening_range is not None and opening_range[0] <= starts_at < opening_range[1]
+
+
+def find_next_open_time(business: Business, earliest_start: datetime) -> datetime | None:
+    first_date = get_local_date(earliest_start, business.time_zone)
+    for day_offset in range(MAX_LATER_SHIFT.days + 1):
+        opening_range = get_opening_range(business, first_date + timedelta(days=day_offset))
+        if opening_range and earliest_start < opening_range[1]:
+            return max(earliest_start, opening_range[0])
+    return None
+
+
+def find_later_shift(
+    context: BusinessContext, slots: Sequence[Slot], index: BlockIndex, within_hours: bool
+) -> timedelta | None:
+    starts_at = slots[0].starts_at
     shift = timedelta(0)
     while overlaps := find_shifted_overlaps(slots, index, shift):
+        if any(is_overdue(block, context.now) for _, block in overlaps):
+            return None
         shift = max(block.ends_at + block.buffer - slot.starts_at for slot, block in overlaps)
-        if shift > MAX_LATER_SHIFT or any(is_overdue(block, now) for _, block in overlaps):
+        if within_hours:
+            open_time = find_next_open_time(context.business, starts_at + shift)
+            if open_time is None:
+                return None
+            shift = open_time - starts_at
+        if shift > MAX_LATER_SHIFT:
             return None
     return shift
 
 
-def find_earlier_shift(slots: Sequence[Slot], index: BlockIndex, now: datetime) -> timedelta | None:
+def find_earlier_shift(
+    context: BusinessContext, slots: Sequence[Slot], index: BlockIndex, within_hours: bool
+) -> timedelta | None:
     """The result is negative, and never moves a slot into the past."""
     starts_at = min(slot.starts_at for slot in slots)
-    min_shift = max(-MAX_EARLIER_SHIFT, truncate_to_minute(now) - starts_at)
+    min_shift = max(-MAX_EARLIER_SHIFT, truncate_to_minute(context.now) - starts_at)
     shift = timedelta(0)
     while overlaps := find_shifted_overlaps(slots, index, shift):
         shift = min(
@@ -58,16 +86,22 @@ def find_earlier_shift(slots: Sequence[Slot], index: BlockIndex, now: datetime) 
         )
         if shift < min_shift:
             return None
-    return shift
+    return None if within_hours and not is_open_at(context.business, starts_at + shift) else shift
 
 
 def find_start_times(
-    lines: Sequence[PlannedLine], index: BlockIndex, now: datetime
+    context: BusinessContext, lines: Sequence[PlannedLine], index: BlockIndex
 ) -> list[datetime]:
+    """A request that starts within opening hours gets only starts within them."""
     if any(has_gone_out(line) or not is_bookable(line) for line in lines):
         return []
-    shifts = (find_later_shift(lines, index, now), find_earlier_shift(lines, index, now))
-    return [lines[0].starts_at + shift for shift in sorted(filter(None, shifts), key=abs)]
+    starts_at = lines[0].starts_at
+    within_hours = is_open_at(context.business, starts_at)
+    shifts = (
+        find_later_shift(context, lines, index, within_hours),
+        find_earlier_shift(context, lines, index, within_hours),
+    )
+    return [starts_at + shift for shift in sorted(filter(None, shifts), key=abs)]
 
 
 def has_gone_out(line: PlannedLine) -> bool:
@@ -140,5 +174,5 @@ async def find_alternatives(context: BusinessContext, request: QuoteRequest) -> 
     currency = context.business.currency
     return BookingAlternatives(
         replacements=find_replacements(lines, items, BlockIndex(fleet_blocks), currency),
-        start_times=find_start_times(lines, BlockIndex(line_blocks), context.now),
+        start_times=find_start_times(context, lines, BlockIndex(line_blocks)),
     )

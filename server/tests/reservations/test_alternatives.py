@@ -1,5 +1,7 @@
+from datetime import timedelta
+
 from tests.support.api import build_booking, build_edit
-from tests.support.clock import get_iso_time
+from tests.support.clock import TEST_DATE, get_iso_time
 
 
 async def find_alternatives(client, *fleet_items, **options):
@@ -33,6 +35,23 @@ async def test_start_times_exclude_past(owner, jet_ski, booking, clock):
     alternatives = await find_alternatives(owner, jet_ski, start="09:30")
 
     assert alternatives["startTimes"] == [get_iso_time("11:15")]
+
+
+async def test_start_times_stay_within_opening_hours(owner, jet_ski, clock):
+    await owner.create_booking(jet_ski, start="08:00", minutes=600)
+    clock.set_time("05:00")
+
+    alternatives = await find_alternatives(owner, jet_ski)
+
+    assert alternatives["startTimes"] == [get_iso_time("08:00", TEST_DATE + timedelta(days=1))]
+
+
+async def test_request_after_closing_gets_start_times_after_closing(owner, jet_ski):
+    await owner.create_booking(jet_ski, start="20:00")
+
+    alternatives = await find_alternatives(owner, jet_ski, start="20:30")
+
+    assert alternatives["startTimes"] == [get_iso_time("21:15"), get_iso_time("18:45")]
 
 
 async def test_start_time_fits_every_line(owner, jet_ski, booking, clock):
