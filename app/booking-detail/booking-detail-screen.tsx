@@ -7,6 +7,7 @@ import { BookingLedger } from "@/app/payments/booking-ledger";
 import { BookingWaiversCard } from "@/app/waivers/booking-waivers-card";
 import {
   Card,
+  dismissToast,
   EmptyState,
   HeaderCard,
   IconButton,
@@ -48,9 +49,15 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
     );
   }
 
+  function openSheet(newSheet: BookingSheet) {
+    // The toast of the previous action would cover the sheet's controls.
+    dismissToast();
+    setSheet(newSheet);
+  }
+
   function swapLine(line: BookingLineDetail) {
     if (line.state === "out") navigation.navigate("SwapOut", { bookingId, lineId: line.id });
-    else setSheet({ kind: "swap", line });
+    else openSheet({ kind: "swap", line });
   }
 
   return (
@@ -64,7 +71,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
                 variant="header"
                 icon="dots-horizontal"
                 label="More actions"
-                onPress={() => setSheet({ kind: "menu" })}
+                onPress={() => openSheet({ kind: "menu" })}
               />
             )
           }
@@ -80,7 +87,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
             <BookingNotices
               booking={loadedBooking}
               onSwapLine={swapLine}
-              onMarkNoShow={() => setSheet({ kind: "noShow" })}
+              onMarkNoShow={() => openSheet({ kind: "noShow" })}
             />
             {loadedBooking.reviewFlag && <BookingInspectionsCard booking={loadedBooking} />}
             <BookingInfoCard booking={loadedBooking} />

@@ -1,21 +1,33 @@
-import { ListGroup, ListRow } from "@/components/ui";
+import { Card, Column, Icon, Row, Text, type IconName } from "@/components/ui";
 import type { BookingDetail } from "@/lib/api/schema";
 import { DELIVERY_KIND_LABELS } from "@/lib/booking-text";
 
 export function BookingInfoCard({ booking: { delivery, notes } }: { booking: BookingDetail }) {
   if (!delivery && !notes) return null;
   return (
-    <ListGroup>
-      {notes ? (
-        <ListRow icon="note-text-outline" title="Note for the dock" subtitle={notes} />
-      ) : null}
+    <Card>
+      {notes ? <InfoRow icon="note-text-outline" label="Note for the dock" text={notes} /> : null}
       {delivery && (
-        <ListRow
+        <InfoRow
           icon="truck-outline"
-          title={`${DELIVERY_KIND_LABELS[delivery.kind]} address`}
-          subtitle={[delivery.address, delivery.postcode].filter(Boolean).join(", ")}
+          label={`${DELIVERY_KIND_LABELS[delivery.kind]} address`}
+          text={[delivery.address, delivery.postcode].filter(Boolean).join(", ")}
         />
       )}
-    </ListGroup>
+    </Card>
+  );
+}
+
+function InfoRow({ icon, label, text }: { icon: IconName; label: string; text: string }) {
+  return (
+    <Row gap="md">
+      <Icon name={icon} size={22} />
+      <Column flex>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text selectable>{text}</Text>
+      </Column>
+    </Row>
   );
 }

@@ -49,9 +49,7 @@ export function BookingLineRow({ booking, line, onSwap }: BookingLineRowProps) {
           tone={line.state === "reserved" ? "primary" : state.tone}
         />
         <Column flex>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {line.fleetItemName}
-          </Text>
+          <Text variant="bodyStrong">{line.fleetItemName}</Text>
           <Text variant="caption" color="muted">
             {time} ·{" "}
             <Text variant="caption" color={state.tone}>
@@ -63,15 +61,16 @@ export function BookingLineRow({ booking, line, onSwap }: BookingLineRowProps) {
       </Row>
       {isOpen && (
         <Row>
-          <Button
-            flex
-            variant="tonal"
-            size="small"
-            icon="swap-horizontal"
-            label="Swap"
-            accessibilityLabel={`Swap ${line.fleetItemName}`}
-            onPress={onSwap}
-          />
+          <Column flex>
+            <Button
+              variant="tonal"
+              size="small"
+              icon="swap-horizontal"
+              label="Swap"
+              accessibilityLabel={`Swap ${line.fleetItemName}`}
+              onPress={onSwap}
+            />
+          </Column>
           <Column flex>
             <LineDockAction booking={booking} line={line} />
           </Column>

@@ -7,7 +7,7 @@ import { buildConflict, buildQuote } from "@/test/factories/quote";
 import { apiError, mockApi, networkFailure } from "@/test/mock-api";
 
 const PREFILL = { customerId: "customer-1", fleetItemId: "fleet-item-1" };
-const SAVED_MESSAGE = "Booking #1048 saved";
+const SAVED_MESSAGE = "Booking saved";
 
 beforeEach(mockBookingFormApi);
 

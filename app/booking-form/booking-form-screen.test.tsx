@@ -13,7 +13,7 @@ beforeEach(mockBookingFormApi);
 function mockCreate() {
   const createBooking = mockApi.POST("/bookings", buildBooking());
   return async () => {
-    await screen.findByText("Booking #1048 saved");
+    await screen.findByText("Booking saved");
     return createBooking.mock.lastCall?.[0].body;
   };
 }

@@ -84,7 +84,7 @@ export function CustomerSearch({ onSelect, onStartNew }: CustomerSearchProps) {
         <ChipRow>
           <Chip
             icon="account-plus-outline"
-            label="New"
+            label={recentCustomers.length > 0 ? "New" : "New customer"}
             accessibilityLabel="New customer"
             onPress={onStartNew}
           />

@@ -52,7 +52,7 @@ export const FleetTile = memo(function FleetTile({
             <Icon name={hasConflict ? "alert-circle" : "check-circle"} size={20} color={tone} />
           )}
         </Row>
-        <Text variant="label" color={isMuted ? "muted" : "foreground"} numberOfLines={2}>
+        <Text variant="label" color={isMuted ? "muted" : "foreground"}>
           {fleetItem.name}
         </Text>
         <Text variant="caption" color={hasConflict ? "error" : "muted"} style={styles.caption}>

@@ -100,9 +100,7 @@ function SelectedLine({
     <Column>
       <Row gap="xs" style={[styles.row, line.isOut && styles.rowWithoutRemove]}>
         <Column flex>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="muted">
             {quoteLine ? formatMoney(quoteLine.price) : "–"}
             {line.offsetMs !== 0 && ` · from ${formatTime(startsAt)}`}

@@ -87,12 +87,12 @@ export function useSubmitBooking(
     if (isApiError(error, "booking_conflict")) scrollToSection("conflicts");
   }
 
-  function leaveForm({ id, number }: BookingDetail) {
+  function leaveForm({ id }: BookingDetail) {
     setIsSaved(true);
     allowLeaving();
     if (editedBooking) navigation.goBack();
     else navigation.dispatch(StackActions.replace("BookingDetail", { bookingId: id }));
-    tellCustomer(id, editedBooking ? "change" : "confirmation", `Booking #${number} saved`);
+    tellCustomer(id, editedBooking ? "change" : "confirmation", "Booking saved");
   }
 
   const submit = form.handleSubmit(

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { BookingCard } from "@/components/booking-card";
 import {
+  Column,
   EmptyState,
   QueryState,
   Screen,
@@ -84,7 +85,8 @@ export function BookingSearchScreen() {
         padded
         query={{ ...searchQuery, data: bookings }}
         isEmpty={(results) => results.length === 0}
-        empty={emptyState}
+        // Without the wrapper it would be centred, and so lie under the keyboard.
+        empty={<Column>{emptyState}</Column>}
       >
         {(results) => (
           <ScreenList

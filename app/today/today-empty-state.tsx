@@ -2,16 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useOpenTab } from "@/app/navigation/use-open-tab";
 import { EmptyState } from "@/components/ui";
-import { useFleetItemsQuery } from "@/hooks/use-fleet-items";
 import { useIsOwner } from "@/hooks/use-session";
 
 import type { TodayFilter } from "./today-rows";
 
-export function TodayEmptyState({ filter }: { filter: TodayFilter }) {
+export function TodayEmptyState({
+  filter,
+  hasNoFleet,
+}: {
+  filter: TodayFilter;
+  hasNoFleet: boolean;
+}) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOwner = useIsOwner();
-  const hasNoFleet = useFleetItemsQuery().data?.length === 0;
 
   if (filter === "dueOut") {
     return (
@@ -52,7 +56,7 @@ export function TodayEmptyState({ filter }: { filter: TodayFilter }) {
       message={
         hasNoFleet
           ? "You can take bookings once an owner has added the fleet."
-          : "Walk-ups and bookings for today show up here."
+          : "Today’s bookings will show up here."
       }
       action={
         hasNoFleet

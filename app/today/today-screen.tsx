@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useBookingsQuery, useFlaggedBookingsQuery } from "@/hooks/use-bookings";
+import { useFleetItemsQuery } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow, useToday } from "@/hooks/use-now";
 import { useListWithPendingChanges } from "@/hooks/use-pending-changes";
@@ -36,6 +37,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
   const { formatDate } = useFormatters();
   const bookingsQuery = useBookingsQuery(today, today);
   const flaggedQuery = useFlaggedBookingsQuery();
+  const hasNoFleet = useFleetItemsQuery().data?.length === 0;
   const bookings = useListWithPendingChanges(bookingsQuery.data);
   const [filter, setFilter] = useState<TodayFilter>("all");
   const [showFinished, setShowFinished] = useState(false);
@@ -70,7 +72,9 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
         />
       }
       floating={
-        <AddButton label="New booking" onPress={() => navigation.navigate("BookingForm")} />
+        !hasNoFleet && (
+          <AddButton label="New booking" onPress={() => navigation.navigate("BookingForm")} />
+        )
       }
     >
       <Column gap="sm" style={styles.controls}>
@@ -96,7 +100,7 @@ export function TodayScreen({ navigation }: TabScreenProps<"Today">) {
         padded
         query={{ ...bookingsQuery, data: rows }}
         isEmpty={(loadedRows) => loadedRows.length === 0}
-        empty={<TodayEmptyState filter={filter} />}
+        empty={<TodayEmptyState filter={filter} hasNoFleet={hasNoFleet} />}
       >
         {(loadedRows) => (
           <TodayList
