@@ -85,6 +85,7 @@ export function useSubmitBooking(
       form.setError("phone", { message }, { shouldFocus: true });
     else if (!applyFieldErrors(error, form, FIELDS_BY_PATH)) setSaveError(error);
     if (isApiError(error, "booking_conflict")) scrollToSection("conflicts");
+    if (isApiError(error, "version_conflict")) scrollToSection("customer");
   }
 
   function leaveForm({ id }: BookingDetail) {

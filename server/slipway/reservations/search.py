@@ -12,6 +12,7 @@ from typing import Any
 
 from sqlalchemy import (
     ARRAY,
+    CTE,
     ColumnElement,
     Executable,
     FromClause,
@@ -20,6 +21,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    func,
     literal_column,
     or_,
     select,
@@ -37,7 +39,7 @@ from slipway.customers.models import Customer
 
 MAX_RESULT_COUNT = 20
 MAX_INDEX_MATCH_COUNT = 200
-RECENT_CUSTOMER_COUNT = 500
+RECENT_CUSTOMER_COUNT = 1000
 CURRENT_WINDOW = timedelta(hours=18)
 MIN_TEXT_LENGTH = 2
 TRIGRAM_LENGTH = 3
@@ -67,14 +69,16 @@ def inline_limit(row_count: int) -> ColumnElement[int]:
     return literal_column(str(row_count))
 
 
-def select_matching_customers(names: list[str]) -> FromClause:
-    recent = SELECT_CUSTOMERS.order_by(col(Customer.last_active_at).desc())
-    recent_customers = recent.limit(inline_limit(RECENT_CUSTOMER_COUNT)).subquery()
-    indexed = SELECT_CUSTOMERS.where(match_patterns(Customer.search_text, [*names, "anchor"]))
-    matches = union(
-        select(*recent_customers.c).where(match_patterns(recent_customers.c.search_text, names)),
-        indexed.limit(inline_limit(MAX_INDEX_MATCH_COUNT)),
-    ).subquery()
+def select_recent_matches(names: list[str]) -> CTE:
+    ordered = SELECT_CUSTOMERS.order_by(col(Customer.last_active_at).desc())
+    recent = ordered.limit(inline_limit(RECENT_CUSTOMER_COUNT)).subquery()
+    matches = select(*recent.c).where(match_patterns(recent.c.search_text, names))
+    return matches.limit(inline_limit(MAX_RESULT_COUNT)).cte()
+
+
+def select_matching_customers(recent_matches: CTE, condition: ColumnElement[bool]) -> FromClause:
+    older_matches = SELECT_CUSTOMERS.where(condition).limit(inline_limit(MAX_INDEX_MATCH_COUNT))
+    matches = union(select(*recent_matches.c), older_matches).subquery()
     latest = select(matches.c.id).order_by(matches.c.last_active_at.desc())
     return latest.limit(inline_limit(MAX_RESULT_COUNT)).subquery()
 
@@ -82,16 +86,21 @@ def select_matching_customers(names: list[str]) -> FromClause:
 @cache
 def build_candidate_select(term_count: int) -> Executable:
     names = [f"pattern_{index}" for index in range(term_count)]
-    customers = select_matching_customers(names)
+    recent_matches = select_recent_matches(names)
+    # Common text fills the result from recent customers, and is the slowest in a trigram index.
+    is_rare = select(func.count() < MAX_RESULT_COUNT).select_from(recent_matches).scalar_subquery()
+
+    def match_index(search_text: Any) -> ColumnElement[bool]:
+        return and_(is_rare, match_patterns(search_text, [*names, "anchor"]))
+
+    customers = select_matching_customers(recent_matches, match_index(Customer.search_text))
     customer_bookings = (
         SELECT_CANDIDATES.where(col(Booking.customer_id) == customers.c.id)
         .order_by(col(Booking.starts_at).desc())
         .limit(inline_limit(MAX_RESULT_COUNT))
         .lateral()
     )
-    contact_bookings = SELECT_CANDIDATES.where(
-        match_patterns(Booking.contact_search_text, [*names, "anchor"])
-    )
+    contact_bookings = SELECT_CANDIDATES.where(match_index(Booking.contact_search_text))
     matches_customer = select(match_patterns(Customer.search_text, names)).where(
         col(Customer.id) == Booking.customer_id
     )
@@ -114,7 +123,7 @@ def build_pattern(term: str) -> str:
 
 
 def build_anchor_pattern(terms: list[str]) -> str | None:
-    """A pattern that the trigram index can narrow down, or None if `terms` allow none.
+    """An extra pattern that ensures a trigram for the index, or None if `terms` allow none.
 
     A word of under three characters has a trigram only at the start of a word, as in " wu".
     """
@@ -122,7 +131,7 @@ def build_anchor_pattern(terms: list[str]) -> str | None:
     if not words:
         return None
     word = max(words, key=len)
-    return build_pattern(word if len(word) >= TRIGRAM_LENGTH else f" {word}")
+    return "%" if len(word) >= TRIGRAM_LENGTH else build_pattern(f" {word}")
 
 
 async def search_bookings(context: BusinessContext, search: str) -> list[BookingSummary]:
