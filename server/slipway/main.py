@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,6 +19,8 @@ MAX_BODY_BYTES = 256 * 1024
 @asynccontextmanager
 async def run_jobs(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
+    # Garbage collection would otherwise rescan the modules and schemas in the middle of a request.
+    gc.freeze()
     scheduler = create_scheduler(runtime, JOBS)
     scheduler.start()
     yield

@@ -162,6 +162,7 @@ def upgrade() -> None:
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_window")),
+        prefixes=["UNLOGGED"],
     )
     op.create_table(
         "sign_in_code",

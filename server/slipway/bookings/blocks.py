@@ -26,19 +26,23 @@ from slipway.bookings.models import OCCUPIED_RANGE, Booking, BookingLine
 from slipway.bookings.occupancy import Block
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import truncate_to_minute
-from slipway.core.queries import build_time_range, inline_text
+from slipway.core.queries import build_time_range
 from slipway.unavailability.models import UnavailabilityPeriod as Period
 
 LINE_STATE = col(BookingLine.state)
 # When a line takes and frees its fleet item, without the buffer. Binds `now`.
 OCCUPIED_FROM = case(
-    (inline_text("returned") == LINE_STATE, BookingLine.checked_out_at),
-    else_=func.least(BookingLine.starts_at, BookingLine.checked_out_at),
+    (
+        col(BookingLine.returned_at).is_(None),
+        func.least(BookingLine.starts_at, BookingLine.checked_out_at),
+    ),
+    else_=BookingLine.checked_out_at,
 )
 OCCUPIED_UNTIL = case(
-    (inline_text("returned") == LINE_STATE, BookingLine.returned_at),
-    (inline_text("out") == LINE_STATE, func.greatest(BookingLine.ends_at, bindparam("now"))),
-    else_=BookingLine.ends_at,
+    (col(BookingLine.checked_out_at).is_(None), BookingLine.ends_at),
+    else_=func.coalesce(
+        BookingLine.returned_at, func.greatest(BookingLine.ends_at, bindparam("now"))
+    ),
 )
 
 

@@ -10,6 +10,8 @@ SESSION_SETTINGS = {
     "timezone": "UTC",
     # JIT compilation costs more than any of this server's queries take to run.
     "jit": "off",
+    # The default assumes spinning disks, and so scans the whole fleet once per listed booking.
+    "random_page_cost": "1.1",
     # Requests that wait for one business's stuck lock must not occupy the whole pool.
     "lock_timeout": "10s",
     # These free the locks of a server whose host vanished, or whose process hangs.
@@ -38,6 +40,8 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The connection used last has the most statements prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,

@@ -18,6 +18,8 @@ class IdempotencyRecord(SQLModel, table=True):
 
 class RateLimitWindow(SQLModel, table=True):
     __tablename__ = "rate_limit_window"
+    # Counting a request then needs no disk flush. A database crash only resets the counts.
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     key: str = Field(primary_key=True)
     ends_at: datetime

@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from math import ceil
 
-from sqlalchemy import case, delete
+from sqlalchemy import DateTime, bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -12,6 +12,23 @@ from slipway.core.context import Context, open_context
 from slipway.core.errors import RateLimitedError
 from slipway.core.models import RateLimitWindow
 from slipway.core.runtime import Runtime
+
+ENDS_AT = col(RateLimitWindow.ends_at)
+REQUEST_COUNT = col(RateLimitWindow.request_count)
+HAS_ENDED = col(RateLimitWindow.ends_at) <= bindparam("now")
+NEW_ENDS_AT = bindparam("new_ends_at", type_=DateTime(timezone=True))
+COUNT_REQUEST = (
+    insert(RateLimitWindow)
+    .values(key=bindparam("window_key"), ends_at=NEW_ENDS_AT, request_count=1)
+    .on_conflict_do_update(
+        index_elements=["key"],
+        set_={
+            "ends_at": case((HAS_ENDED, NEW_ENDS_AT), else_=ENDS_AT),
+            "request_count": case((HAS_ENDED, 1), else_=REQUEST_COUNT + 1),
+        },
+    )
+    .returning(ENDS_AT, REQUEST_COUNT)
+)
 
 
 @dataclass(frozen=True)
@@ -23,23 +40,16 @@ class RateLimit:
 
 async def enforce_rate_limit(context: Context, limit: RateLimit, subject: str) -> None:
     """Count one request by `subject`. It commits, so call it before the request's own writes."""
-    ends_at = col(RateLimitWindow.ends_at)
-    request_count = col(RateLimitWindow.request_count)
-    has_ended = ends_at <= context.now
-    new_ends_at = context.now + limit.window
-    statement = (
-        insert(RateLimitWindow)
-        .values(key=f"{limit.name}:{subject}", ends_at=new_ends_at, request_count=1)
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "ends_at": case((has_ended, new_ends_at), else_=ends_at),
-                "request_count": case((has_ended, 1), else_=request_count + 1),
-            },
-        )
-        .returning(ends_at, request_count)
+    connection = await context.session.connection()
+    result = await connection.execute(
+        COUNT_REQUEST,
+        {
+            "window_key": f"{limit.name}:{subject}",
+            "now": context.now,
+            "new_ends_at": context.now + limit.window,
+        },
     )
-    window = (await context.session.execute(statement)).one()
+    window = result.one()
     await context.session.commit()
     if window.request_count > limit.max_request_count:
         raise RateLimitedError(
@@ -61,5 +71,5 @@ async def reset_rate_limit(context: Context, limit: RateLimit, subject: str) -> 
 
 async def delete_ended_windows(runtime: Runtime) -> None:
     async with open_context(runtime) as context:
-        has_ended = col(RateLimitWindow.ends_at) <= context.now
-        await context.session.execute(delete(RateLimitWindow).where(has_ended))
+        connection = await context.session.connection()
+        await connection.execute(delete(RateLimitWindow).where(HAS_ENDED), {"now": context.now})
