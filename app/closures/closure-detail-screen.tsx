@@ -111,7 +111,7 @@ function ClosureDetail({
             {affectedBookings.length > 0 && (
               <SectionTitle
                 title={`${formatCount(affectedBookings.length, "booking")} affected`}
-                detail={changeableBookings.length > 1 ? "Tick to choose some" : undefined}
+                detail={changeableBookings.length > 1 ? "Select some, or do all" : undefined}
               />
             )}
           </>

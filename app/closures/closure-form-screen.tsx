@@ -1,12 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/types";
 import { FormLoader } from "@/components/form-loader";
 import {
-  Chip,
-  ChipRow,
   Column,
   DateTimeField,
   Field,
@@ -14,6 +11,7 @@ import {
   FormTextField,
   ListGroup,
   Row,
+  SegmentedControl,
   SelectField,
   SwitchRow,
 } from "@/components/ui";
@@ -37,7 +35,10 @@ import {
   type ClosureFormValues,
 } from "./closure-form-values";
 
-const REASONS = Object.keys(CLOSURE_REASONS) as ClosureReason[];
+const REASON_OPTIONS = (Object.keys(CLOSURE_REASONS) as ClosureReason[]).map((value) => ({
+  value,
+  label: CLOSURE_REASONS[value].label,
+}));
 
 export function NewClosureScreen({ navigation, route }: ScreenProps<"ClosureForm">) {
   const today = useToday();
@@ -106,6 +107,8 @@ function ClosureForm({ closureId, defaultValues, onSaved }: ClosureFormProps) {
   ];
   const { fleetItemId, startsAt, endsAt } = toClosureInput(values, timeZone);
   const { isAllDay } = values;
+  const endError = form.formState.errors.endDate?.message;
+  const isTimeError = !isAllDay && values.startDate === values.endDate;
 
   return (
     <FormScreen
@@ -120,16 +123,12 @@ function ClosureForm({ closureId, defaultValues, onSaved }: ClosureFormProps) {
         onChange={(id) => changeValues({ fleetItemId: id })}
       />
       <Field label="Reason">
-        <ChipRow wrap>
-          {REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              {...CLOSURE_REASONS[reason]}
-              isSelected={reason === values.reason}
-              onPress={() => changeValues({ reason })}
-            />
-          ))}
-        </ChipRow>
+        <SegmentedControl
+          label="Reason"
+          options={REASON_OPTIONS}
+          value={values.reason}
+          onChange={(reason) => changeValues({ reason })}
+        />
       </Field>
       <ListGroup>
         <SwitchRow
@@ -139,55 +138,48 @@ function ClosureForm({ closureId, defaultValues, onSaved }: ClosureFormProps) {
           onChange={(value) => changeValues({ isAllDay: value })}
         />
       </ListGroup>
-      <Row gap="sm" align="flex-start">
-        <Column style={styles.date}>
-          <DateTimeField
-            mode="date"
-            label={isAllDay ? "First day" : "From"}
-            value={values.startDate}
-            onChange={(startDate) =>
-              changeValues({
-                startDate,
-                endDate: values.endDate < startDate ? startDate : values.endDate,
-              })
-            }
-          />
-        </Column>
-        {!isAllDay && (
-          <Column style={styles.time}>
+      <DateTimeField
+        mode="date"
+        label="First day"
+        value={values.startDate}
+        onChange={(startDate) =>
+          changeValues({
+            startDate,
+            endDate: values.endDate < startDate ? startDate : values.endDate,
+          })
+        }
+      />
+      <DateTimeField
+        mode="date"
+        label="Last day"
+        value={values.endDate}
+        minDate={values.startDate}
+        error={isTimeError ? undefined : endError}
+        onChange={(endDate) => changeValues({ endDate })}
+      />
+      {!isAllDay && (
+        <Row gap="md" align="flex-start">
+          <Column flex>
             <DateTimeField
               mode="time"
-              label="Start time"
+              label="Closes at"
               minuteInterval={5}
               value={values.startTime}
               onChange={(startTime) => changeValues({ startTime })}
             />
           </Column>
-        )}
-      </Row>
-      <Row gap="sm" align="flex-start">
-        <Column style={styles.date}>
-          <DateTimeField
-            mode="date"
-            label={isAllDay ? "Last day" : "Until"}
-            value={values.endDate}
-            minDate={values.startDate}
-            error={form.formState.errors.endDate?.message}
-            onChange={(endDate) => changeValues({ endDate })}
-          />
-        </Column>
-        {!isAllDay && (
-          <Column style={styles.time}>
+          <Column flex>
             <DateTimeField
               mode="time"
-              label="End time"
+              label="Reopens at"
               minuteInterval={5}
               value={values.endTime}
+              error={isTimeError ? endError : undefined}
               onChange={(endTime) => changeValues({ endTime })}
             />
           </Column>
-        )}
-      </Row>
+        </Row>
+      )}
       <FormTextField
         control={form.control}
         name="notes"
@@ -199,5 +191,3 @@ function ClosureForm({ closureId, defaultValues, onSaved }: ClosureFormProps) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });

@@ -31,8 +31,8 @@ import { suggestMoveDates } from "./move-dates";
 import { NotifySwitch } from "./notify-switch";
 
 const FAILURE_MESSAGES: Record<NonNullable<BookingMove["failure"]>, string> = {
-  no_free_fleet_item: "Stays: nothing like it is free then",
-  not_movable: "Stays: it’s out or already closed",
+  no_free_fleet_item: "Can’t move: no similar craft is free then",
+  not_movable: "Can’t move: it has gone out or been cancelled",
 };
 
 interface MoveBookingsSheetProps {
@@ -133,7 +133,7 @@ export function MoveBookingsSheet({ closure, bookings, onClose }: MoveBookingsSh
         />
       }
     >
-      <ChipRow wrap>
+      <ChipRow>
         {closure.fleetItemId && (
           <Chip label="Same day" isSelected={date === null} onPress={() => setDate(null)} />
         )}

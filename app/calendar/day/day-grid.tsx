@@ -77,6 +77,7 @@ export function DayGrid({
   const axisWidth = getAxisWidth(axis);
   const rowsHeight = getRowsHeight(rows);
   const nowX = day.startMs <= nowMs && nowMs < day.endMs ? convertTimeToX(axis, nowMs) : null;
+  const nowLineStyle = nowX !== null && [styles.nowLine, { left: nowX - NOW_LINE_WIDTH / 2 }];
 
   const itemRows = useMemo(() => rows.filter((row) => row.kind === "item"), [rows]);
   const sources = useMemo(() => listDragSources(itemRows, lanes, axis), [itemRows, lanes, axis]);
@@ -130,29 +131,29 @@ export function DayGrid({
                 style={[styles.lanes, { width: axisWidth, height: rowsHeight }]}
               >
                 <TimelineBackground axis={axis} day={day} ticks={ticks} />
-                {gridScroll.visibleRows.map((row) =>
-                  row.kind === "group" ? (
-                    <GroupBand key={row.key} row={row} />
-                  ) : (
-                    <DayLane
-                      key={row.key}
-                      row={row}
-                      axis={axis}
-                      layout={lanes.get(row.key)}
-                      periods={periods}
-                      isPastDay={day.endMs <= nowMs}
-                      liftedLineId={liftedLine?.fleetItemId === row.key ? liftedLine.id : undefined}
-                      scrollX={scrollX}
-                      actions={actions}
-                    />
-                  ),
+                {gridScroll.visibleRows.map(
+                  (row) => row.kind === "group" && <GroupBand key={row.key} row={row} />,
                 )}
-                {nowX !== null && (
-                  <View
-                    testID="now-line"
-                    style={[styles.nowLine, { left: nowX - NOW_LINE_WIDTH / 2 }]}
-                  />
+                {nowLineStyle && <View testID="now-line" style={nowLineStyle} />}
+                {gridScroll.visibleRows.map(
+                  (row) =>
+                    row.kind === "item" && (
+                      <DayLane
+                        key={row.key}
+                        row={row}
+                        axis={axis}
+                        layout={lanes.get(row.key)}
+                        periods={periods}
+                        isPastDay={day.endMs <= nowMs}
+                        liftedLineId={
+                          liftedLine?.fleetItemId === row.key ? liftedLine.id : undefined
+                        }
+                        scrollX={scrollX}
+                        actions={actions}
+                      />
+                    ),
                 )}
+                {nowLineStyle && <View style={[nowLineStyle, styles.nowLineOverBlocks]} />}
                 {drag && (
                   <DragLayer
                     date={date}
@@ -160,6 +161,7 @@ export function DayGrid({
                     lineDrag={lineDrag}
                     layout={layout}
                     rows={itemRows}
+                    timelineScroll={timelineScroll}
                   />
                 )}
               </View>
@@ -182,4 +184,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.error,
     pointerEvents: "none",
   },
+  // Faint where it crosses a block, so that the name stays readable.
+  nowLineOverBlocks: { opacity: 0.3 },
 }));

@@ -17,8 +17,10 @@ import { formatShortName } from "./line-text";
 import { MoveConfirmation } from "./move-confirmation";
 import type { DayLayout } from "./use-day-layout";
 import type { Drag, LineDrag } from "./use-line-drag";
+import type { TimelineScroll } from "./use-timeline-scroll";
 
-const TIME_TAG_HEIGHT = 24;
+/** Above the row, clear of the finger. */
+const TIME_TAG_OFFSET = 40;
 
 interface DragLayerProps {
   date: string;
@@ -26,10 +28,12 @@ interface DragLayerProps {
   lineDrag: LineDrag;
   layout: DayLayout;
   rows: ItemRow[];
+  timelineScroll: TimelineScroll;
 }
 
 /** The lifted block, the outline of where it would land, and the confirmation after its drop. */
-export function DragLayer({ date, drag, lineDrag, layout, rows }: DragLayerProps) {
+export function DragLayer({ date, drag, lineDrag, layout, rows, timelineScroll }: DragLayerProps) {
+  const { scrollX, viewportWidth } = timelineScroll;
   const { source, startX, rowTop, phase } = drag;
   const { translateX, translateY, returnToOrigin, clearDrag } = lineDrag;
   const styles = useStyles();
@@ -39,6 +43,7 @@ export function DragLayer({ date, drag, lineDrag, layout, rows }: DragLayerProps
   const liftedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
   }));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
 
   const { line, startMs: originMs, endMs: originEndMs } = source.span;
   const fleetItem = rows.find((row) => row.top === rowTop)?.fleetItem;
@@ -85,23 +90,25 @@ export function DragLayer({ date, drag, lineDrag, layout, rows }: DragLayerProps
         </Text>
       </Animated.View>
       {phase !== "returning" && (
-        <View
+        <Animated.View
           style={[
-            styles.tag,
-            isBlocked && styles.blockedTag,
-            { left: Math.max(left, 0), top: rowTop - TIME_TAG_HEIGHT },
+            styles.tagRow,
+            { width: viewportWidth, top: Math.max(0, rowTop - TIME_TAG_OFFSET) },
+            pinnedStyle,
           ]}
         >
-          <Text
-            aria-live="polite"
-            variant="micro"
-            color={isBlocked ? "onStatus" : "onAccent"}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          >
-            {isBlocked ? `${time} · Not free` : time}
-          </Text>
-        </View>
+          <View style={[styles.tag, isBlocked && styles.blockedTag]}>
+            <Text
+              aria-live="polite"
+              variant="captionStrong"
+              color={isBlocked ? "onStatus" : "onAccent"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            >
+              {isBlocked ? `${time} · Not free` : time}
+            </Text>
+          </View>
+        </Animated.View>
       )}
       {phase === "dropped" && fleetItem && (
         <MoveConfirmation
@@ -127,7 +134,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.badge,
     backgroundColor: colors.accentTint,
   },
-  blockedOutline: { borderColor: colors.error, backgroundColor: undefined },
+  blockedOutline: { borderColor: colors.error, backgroundColor: colors.errorTint },
   lifted: {
     position: "absolute",
     justifyContent: "center",
@@ -136,11 +143,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
+  tagRow: { position: "absolute", left: 0, alignItems: "center" },
   tag: {
-    position: "absolute",
-    height: TIME_TAG_HEIGHT,
-    justifyContent: "center",
-    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
     boxShadow: shadows.control,

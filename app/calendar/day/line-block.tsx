@@ -13,8 +13,8 @@ import { formatLineStatus, formatLineTime, formatShortName } from "./line-text";
 import { StickyLabel } from "./sticky-label";
 import { LONG_PRESS_MS } from "./use-line-drag";
 
-const MIN_FULL_NAME_WIDTH = 1.75 * HOUR_WIDTH;
-const MIN_STICKY_WIDTH = 2.25 * HOUR_WIDTH;
+/** A wide block shows the full name, and keeps it on screen while scrolling. */
+const MIN_WIDE_WIDTH = 1.75 * HOUR_WIDTH;
 const MIN_TEXT_WIDTH = 30;
 
 const UNMOVABLE_MESSAGES: Partial<Record<LineBlockLayout["status"], string>> = {
@@ -46,7 +46,7 @@ export function LineBlock({
   const { fill, text } = BLOCK_STATUSES[status];
   const statusText = formatLineStatus(block);
   const time = formatLineTime(block, formatters);
-  const isWide = width >= MIN_FULL_NAME_WIDTH;
+  const isWide = width >= MIN_WIDE_WIDTH;
   const name = isWide ? line.customerName : formatShortName(line.customerName);
   const hasTwoLines = height === BLOCK_HEIGHT;
   const unmovableMessage = UNMOVABLE_MESSAGES[status];
@@ -95,7 +95,7 @@ export function LineBlock({
         isLifted && styles.lifted,
       ]}
     >
-      {width >= MIN_STICKY_WIDTH ? (
+      {isWide ? (
         <StickyLabel range={block} scrollX={scrollX}>
           {label}
         </StickyLabel>

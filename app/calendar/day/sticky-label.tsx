@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 
 import type { HorizontalRange } from "../layout/time-axis";
 
-const MIN_VISIBLE_WIDTH = 96;
+const MIN_VISIBLE_WIDTH = 64;
 
 interface StickyLabelProps {
   range: HorizontalRange;

@@ -26,7 +26,7 @@ export const TimelineBackground = memo(function TimelineBackground({
         <View key={x} style={[styles.closedHours, { left: x, width }]} />
       ))}
       {ticks.slice(1).map(({ x }) => (
-        <View key={x} style={[styles.hourLine, { left: x }]} />
+        <View key={x} style={[styles.hourLine, { left: x - 1 }]} />
       ))}
     </>
   );

@@ -9,6 +9,7 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { dismissToast } from "@/components/ui";
 import { playHaptic } from "@/lib/haptics";
 
 import type { GridScroll } from "../grid/use-grid-scroll";
@@ -75,6 +76,7 @@ export function useLineDrag(options: LineDragOptions) {
   const translateY = useSharedValue(0);
 
   const showDrag = useCallback((nextDrag: Drag, haptic: "impact" | "selection") => {
+    dismissToast();
     playHaptic(haptic);
     setDrag(nextDrag);
   }, []);

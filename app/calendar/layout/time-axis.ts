@@ -67,7 +67,6 @@ export function listClosedRanges(axis: TimeSpan, day: BusinessDay): HorizontalRa
 }
 
 const NOW_VIEWPORT_FRACTION = 0.4;
-const LEADING_MARGIN = HOUR_WIDTH / 4;
 
 /** Today opens around the current time; another day opens at its first rental or its opening. */
 export function getInitialScrollX(
@@ -82,8 +81,8 @@ export function getInitialScrollX(
     .map(({ startMs }) => startMs)
     .filter((startMs) => startMs >= day.startMs && startMs < day.endMs);
   const firstMs = startTimes.length > 0 ? Math.min(...startTimes) : day.openingHours.startMs;
-  const x = isToday
-    ? convertTimeToX(axis, nowMs) - viewportWidth * NOW_VIEWPORT_FRACTION
-    : convertTimeToX(axis, firstMs) - LEADING_MARGIN;
-  return Math.max(0, Math.min(x, getAxisWidth(axis) - viewportWidth));
+  const hourIndex = isToday
+    ? Math.round((convertTimeToX(axis, nowMs) - viewportWidth * NOW_VIEWPORT_FRACTION) / HOUR_WIDTH)
+    : Math.floor(convertTimeToX(axis, firstMs) / HOUR_WIDTH);
+  return Math.max(0, Math.min(hourIndex * HOUR_WIDTH, getAxisWidth(axis) - viewportWidth));
 }

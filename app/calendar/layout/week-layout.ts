@@ -8,8 +8,8 @@ export interface WeekColumn extends HorizontalRange {
   scale: TimeSpan;
 }
 
-const COLUMN_PADDING = 2;
-const MIN_BAR_WIDTH = 3;
+const COLUMN_PADDING = 1.5;
+const MIN_BAR_WIDTH = 5;
 
 /** Each column is scaled to its day's opening hours and any of `spans` outside them. */
 export function buildWeekColumns(

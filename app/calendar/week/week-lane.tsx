@@ -104,7 +104,15 @@ export const WeekLane = memo(function WeekLane(props: WeekLaneProps) {
             .map((bar) => buildBarPath(bar, BAR_TOP, BAR_HEIGHT))
             .join("");
           return (
-            path !== "" && <Path key={status} d={path} fill={colors[BLOCK_STATUSES[status].bar]} />
+            path !== "" && (
+              <Path
+                key={status}
+                d={path}
+                fill={colors[BLOCK_STATUSES[status].bar]}
+                stroke={colors.surface}
+                strokeWidth={0.75}
+              />
+            )
           );
         })}
       </Svg>
