@@ -9,7 +9,11 @@ export function TapTarget({ onPress, ...touchableProps }: ComponentProps<typeof 
   const originRef = useRef<{ pageX: number; pageY: number }>(null);
   return (
     <Touchable
-      onPressIn={({ nativeEvent: { pageX, pageY } }) => (originRef.current = { pageX, pageY })}
+      // Unlike `onPressIn`, this is never delayed, so it has the position of the touch-down.
+      onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) => {
+        originRef.current = { pageX, pageY };
+        return false;
+      }}
       onPress={(event) => {
         const { pageX, pageY } = event.nativeEvent;
         const origin = originRef.current ?? event.nativeEvent;

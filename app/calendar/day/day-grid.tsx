@@ -70,7 +70,7 @@ export function DayGrid({
   const rows = useFleetRows(fleetItems, calendarDay?.lines);
   const gridScroll = useGridScroll(rows, scrollY);
   const timelineScroll = useTimelineScroll(layout, [date, resetCount, !calendarDay].join());
-  const { scrollRef, scrollX, contentOffset, canSwipe } = timelineScroll;
+  const { scrollRef, scrollX, contentOffset, onScroll, canSwipe } = timelineScroll;
   const scrollGesture = useMemo(() => Gesture.Native(), []);
 
   const ticks = useMemo(() => listHourTicks(axis, timeZone), [axis, timeZone]);
@@ -124,6 +124,7 @@ export function DayGrid({
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={16}
             contentOffset={contentOffset}
+            onScroll={onScroll}
           >
             <GestureDetector gesture={lineDrag.gesture} touchAction="manipulation">
               <View

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import type Animated from "react-native-reanimated";
-import { useAnimatedRef, useScrollOffset, useSharedValue } from "react-native-reanimated";
+import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 
 import type { PeriodDirection } from "@/lib/calendar-periods";
 
@@ -18,7 +18,8 @@ export function useTimelineScroll({ axis, day, spans, nowMs }: DayLayout, resetK
   const initialX = getInitialScrollX(axis, day, spans, nowMs, viewportWidth);
   const [contentOffset] = useState({ x: initialX, y: 0 });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollRef, useSharedValue(initialX));
+  const scrollX = useSharedValue(initialX);
+  const onScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const previousRef = useRef<{ resetKey: string; startMs: number }>(null);
 
   useLayoutEffect(() => {
@@ -44,5 +45,5 @@ export function useTimelineScroll({ axis, day, spans, nowMs }: DayLayout, resetK
     [maxScrollX, scrollX],
   );
 
-  return { scrollRef, scrollX, maxScrollX, viewportWidth, contentOffset, canSwipe };
+  return { scrollRef, scrollX, maxScrollX, viewportWidth, contentOffset, onScroll, canSwipe };
 }

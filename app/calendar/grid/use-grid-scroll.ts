@@ -1,12 +1,13 @@
-import { startTransition, useEffect, useLayoutEffect, useMemo, useState } from "react";
-import {
-  useWindowDimensions,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from "react-native";
+import { startTransition, useCallback, useEffect, useLayoutEffect, useMemo, useState } from "react";
+import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import type Animated from "react-native-reanimated";
-import { useAnimatedRef, useScrollOffset, type SharedValue } from "react-native-reanimated";
+import {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { selectVisibleRows, type FleetRow } from "../layout/fleet-rows";
 import { ROW_HEIGHT } from "../layout/metrics";
@@ -25,7 +26,6 @@ export type GridScroll = ReturnType<typeof useGridScroll>;
 export function useGridScroll(rows: FleetRow[], scrollY: SharedValue<number>) {
   const window = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  useScrollOffset(scrollRef, scrollY);
   const [initialOffset] = useState(() => ({ x: 0, y: scrollY.get() }));
   const [windowTop, setWindowTop] = useState(initialOffset.y);
   const [overscan, setOverscan] = useState(0);
@@ -36,6 +36,16 @@ export function useGridScroll(rows: FleetRow[], scrollY: SharedValue<number>) {
     if (initialOffset.y > 0) scrollRef.current?.scrollTo({ ...initialOffset, animated: false });
   }, [initialOffset, scrollRef]);
   useEffect(() => startTransition(() => setOverscan(OVERSCAN)), []);
+
+  const moveWindow = useCallback((top: number) => startTransition(() => setWindowTop(top)), []);
+  const reportedTop = useSharedValue(initialOffset.y);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+    scrollY.set(y);
+    const top = Math.round(y / WINDOW_STEP) * WINDOW_STEP;
+    if (top === reportedTop.get()) return;
+    reportedTop.set(top);
+    scheduleOnRN(moveWindow, top);
+  });
 
   const visibleRows = useMemo(
     () => selectVisibleRows(rows, windowTop, height, overscan),
@@ -52,10 +62,7 @@ export function useGridScroll(rows: FleetRow[], scrollY: SharedValue<number>) {
         // A hidden tab can report an empty layout.
         if (layout.height > 0) startTransition(() => setMeasuredHeight(layout.height));
       },
-      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-        const top = Math.round(nativeEvent.contentOffset.y / WINDOW_STEP) * WINDOW_STEP;
-        startTransition(() => setWindowTop(top));
-      },
+      onScroll,
     },
   };
 }
