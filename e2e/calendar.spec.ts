@@ -41,7 +41,7 @@ async function liftBlock(page: Page, block: Locator, offsetX: number, offsetY: n
 async function swipeToNextPeriod(page: Page, startX: number) {
   await page.mouse.move(startX, 280);
   await page.mouse.down();
-  await page.mouse.move(startX - 95, 280, { steps: 6 });
+  await page.mouse.move(startX - 95, 280, { steps: 10 });
   await page.mouse.up();
 }
 

@@ -13,7 +13,7 @@ import type { PeriodDirection } from "@/lib/calendar-periods";
 import { playHaptic } from "@/lib/haptics";
 
 const ACTIVATION_DISTANCE = 16;
-const COMMIT_DISTANCE = 64;
+const COMMIT_DISTANCE = 44;
 const VELOCITY_PROJECTION_SECONDS = 0.08;
 const DRAG_RESISTANCE = 0.5;
 const ENTRY_OFFSET = 72;

@@ -6,6 +6,7 @@ import type { CalendarDay } from "@/lib/api/schema";
 
 import { buildBusinessDay } from "../layout/business-day";
 import { calculateDayLayout, listLineSpans } from "../layout/day-layout";
+import { MINUTE_MS } from "../layout/metrics";
 import { toTimeSpan } from "../layout/occupancy";
 import { getDayAxis } from "../layout/time-axis";
 
@@ -22,7 +23,7 @@ export function useDayLayout(date: string, { lines, periods }: CalendarDay = EMP
   const { startMs, endMs } = getDayAxis(day, [
     ...spans,
     ...periods.map(toTimeSpan),
-    { startMs: nowMs, endMs: nowMs },
+    { startMs: nowMs, endMs: nowMs + MINUTE_MS },
   ]);
   const axis = useMemo(() => ({ startMs, endMs }), [startMs, endMs]);
   const lanes = useMemo(

@@ -2,7 +2,7 @@ import type { BusinessResponse } from "@/lib/api/schema";
 import { getWeekdayIndex } from "@/lib/calendar-periods";
 import { addDays, toDateTime } from "@/lib/time";
 
-import type { TimeSpan } from "./occupancy";
+import { spansOverlap, type TimeSpan } from "./occupancy";
 
 export type OpeningSchedule = Pick<BusinessResponse, "timeZone" | "weeklyHours" | "closedDates">;
 
@@ -29,16 +29,19 @@ export function buildBusinessDay(date: string, schedule: OpeningSchedule): Busin
 }
 
 /**
- * The opening hours, widened to each of `spans` that starts or ends during the day. Midnight
- * itself widens nothing, so a whole-day span keeps the opening hours.
+ * The opening hours, widened to the times at which `spans` start or end during the day. A span
+ * that runs through midnight widens them to midnight only if it misses the opening hours.
  */
 export function getActiveSpan(day: BusinessDay, spans: Iterable<TimeSpan>): TimeSpan {
   let { startMs, endMs } = day.openingHours;
   for (const span of spans) {
-    for (const edgeMs of [span.startMs, span.endMs]) {
-      if (edgeMs <= day.startMs || edgeMs >= day.endMs) continue;
-      startMs = Math.min(startMs, edgeMs);
-      endMs = Math.max(endMs, edgeMs);
+    if (!spansOverlap(span, day)) continue;
+    const isOutsideHours = !spansOverlap(span, day.openingHours);
+    if (isOutsideHours || span.startMs > day.startMs) {
+      startMs = Math.min(startMs, Math.max(span.startMs, day.startMs));
+    }
+    if (isOutsideHours || span.endMs < day.endMs) {
+      endMs = Math.max(endMs, Math.min(span.endMs, day.endMs));
     }
   }
   return { startMs, endMs };

@@ -33,6 +33,11 @@ describe("getDayAxis", () => {
     expect(getDayAxis(day, spans)).toEqual({ startMs: day.startMs, endMs: day.endMs });
   });
 
+  test("shows all of an overnight rental that ends before opening", () => {
+    const span = { startMs: getTimeMs("23:00", "2027-06-11"), endMs: getTimeMs("03:00") };
+    expect(getDayAxis(day, [span])).toEqual(buildSpan("00:00", "19:00"));
+  });
+
   test("is not widened by a rental that lasts the whole day", () => {
     const span = {
       startMs: getTimeMs("09:00", "2027-06-11"),

@@ -2,7 +2,7 @@ import { DateTime } from "luxon";
 
 import { getActiveSpan, type BusinessDay } from "./business-day";
 import { HOUR_MS, HOUR_WIDTH } from "./metrics";
-import type { TimeSpan } from "./occupancy";
+import { spansOverlap, type TimeSpan } from "./occupancy";
 
 export interface HorizontalRange {
   x: number;
@@ -78,8 +78,8 @@ export function getInitialScrollX(
 ): number {
   const isToday = day.startMs <= nowMs && nowMs < day.endMs;
   const startTimes = spans
-    .map(({ startMs }) => startMs)
-    .filter((startMs) => startMs >= day.startMs && startMs < day.endMs);
+    .filter((span) => spansOverlap(span, axis))
+    .map(({ startMs }) => startMs);
   const firstMs = startTimes.length > 0 ? Math.min(...startTimes) : day.openingHours.startMs;
   const hourIndex = isToday
     ? Math.round((convertTimeToX(axis, nowMs) - viewportWidth * NOW_VIEWPORT_FRACTION) / HOUR_WIDTH)
