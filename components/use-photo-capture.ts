@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { pickPhoto, resizePhoto, type PhotoSource } from "@/lib/photos";
 
@@ -14,8 +14,12 @@ interface PhotoCapture {
 /** `keepsTransparency` saves a PNG, as a logo needs; the default is a JPEG. */
 export function usePhotoCapture({ keepsTransparency = false } = {}): PhotoCapture {
   const [isProcessing, setIsProcessing] = useState(false);
+  const isCapturing = useRef(false);
 
   async function capturePhoto(source: PhotoSource = "camera"): Promise<string | null> {
+    // A double tap would launch a second picker, which the system refuses.
+    if (isCapturing.current) return null;
+    isCapturing.current = true;
     try {
       const uri = await pickPhoto(source);
       if (!uri) return null;
@@ -25,6 +29,7 @@ export function usePhotoCapture({ keepsTransparency = false } = {}): PhotoCaptur
       showToast({ tone: "error", message: "That photo couldn’t be opened. Try another one." });
       return null;
     } finally {
+      isCapturing.current = false;
       setIsProcessing(false);
     }
   }

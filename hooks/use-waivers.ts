@@ -12,27 +12,36 @@ import type { SigningApi } from "@/lib/waivers/signing-flow";
 import { useStoreBooking } from "./use-bookings";
 import { useIdempotentRequest } from "./use-idempotent-request";
 
-function readWaiverForm(id: string): Promise<WaiverForm> {
-  return unwrapResponse(api.GET("/bookings/{id}/waiver-form", { params: { path: { id } } }));
+/** `riderCount` is a head count that check-out has taken but not saved yet. */
+export interface SigningTarget {
+  bookingId: string;
+  riderCount?: number;
+}
+
+async function readWaiverForm({ bookingId: id, riderCount }: SigningTarget): Promise<WaiverForm> {
+  const form = await unwrapResponse(
+    api.GET("/bookings/{id}/waiver-form", { params: { path: { id } } }),
+  );
+  return { ...form, riderCount: riderCount ?? form.riderCount };
 }
 
 /** Read afresh for each signing. From then on, the signing flow holds the form. */
-export function useWaiverFormQuery(bookingId: string) {
+export function useWaiverFormQuery({ bookingId, riderCount }: SigningTarget) {
   return useQuery({
-    queryKey: ["waivers", "form", bookingId],
-    queryFn: () => readWaiverForm(bookingId),
+    queryKey: ["waivers", "form", bookingId, riderCount],
+    queryFn: () => readWaiverForm({ bookingId, riderCount }),
     gcTime: 0,
     meta: { isLive: false },
   });
 }
 
 /** Plain requests rather than mutations, whose cache would keep the card details. */
-export function useSigningApi(bookingId: string): SigningApi {
+export function useSigningApi({ bookingId, riderCount }: SigningTarget): SigningApi {
   const queryClient = useQueryClient();
   return useMemo(() => {
     const params = { path: { id: bookingId } };
     return {
-      readForm: () => readWaiverForm(bookingId),
+      readForm: () => readWaiverForm({ bookingId, riderCount }),
       prepareAgreement: (body) =>
         unwrapResponse(api.POST("/bookings/{id}/waiver-agreement", { params, body })),
       uploadPhoto: uploadMedia,
@@ -43,7 +52,8 @@ export function useSigningApi(bookingId: string): SigningApi {
         );
         void queryClient.invalidateQueries({ queryKey: getBookingDetailKey(bookingId) });
         invalidateBookingViews(queryClient);
-        return confirmation;
+        const { form } = confirmation;
+        return { ...confirmation, form: { ...form, riderCount: riderCount ?? form.riderCount } };
       },
       createIdempotencyKey: randomUUID,
       getErrorBody(error) {
@@ -51,7 +61,7 @@ export function useSigningApi(bookingId: string): SigningApi {
         return error instanceof NetworkError ? { code: error.code } : {};
       },
     };
-  }, [bookingId, queryClient]);
+  }, [bookingId, riderCount, queryClient]);
 }
 
 export function useWaiverQuery(id: string) {

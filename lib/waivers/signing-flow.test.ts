@@ -118,6 +118,16 @@ test("returns to the step of a field that the server refused", async () => {
   });
 });
 
+test("updates and then removes a field's error as it is corrected", async () => {
+  const { flow, getState } = createFlow();
+  flow.setValues({ signer: { ...SIGNER, year: "" } });
+  await flow.submitStep();
+  flow.setValues({ signer: { ...SIGNER, name: "", year: "19" } });
+  expect(getState().errors).toEqual({ "signer.dateOfBirth": "Enter all four digits of the year." });
+  flow.setValues({ signer: SIGNER });
+  expect(getState().errors).toEqual({});
+});
+
 test("moves a rider under 18 to the children of a guardian", async () => {
   const { api, flow, getState } = createFlow();
   const fields = [{ path: "signer.dateOfBirth", type: "guardian_required" }];

@@ -204,5 +204,5 @@ function findErrors({ step, values }: SigningState): FieldErrors {
 
 /** While the signer types, errors disappear as they are corrected and no new ones appear. */
 function keepUncorrected<Errors extends FieldErrors>(shown: Errors, current: Errors): Errors {
-  return Object.fromEntries(Object.entries(shown).filter(([path]) => path in current)) as Errors;
+  return Object.fromEntries(Object.entries(current).filter(([path]) => path in shown)) as Errors;
 }

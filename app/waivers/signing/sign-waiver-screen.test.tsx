@@ -122,6 +122,13 @@ test("lets a later signer skip the card, and starts the next rider empty", async
   expect(screen.getByLabelText("Full name")).toHaveDisplayValue("");
 });
 
+test("asks for the next rider when check-out counted more heads than were booked", async () => {
+  mockSigning({ riderCount: 1 });
+  const { signWithCard } = await openSigning({ params: { ...params, riderCount: 2 } });
+  await signWithCard();
+  expect(await screen.findByRole("button", { name: "Next rider" })).toBeOnTheScreen();
+});
+
 test("replaces itself with check-out once the last rider hands the phone back", async () => {
   mockSigning();
   const { signWithCard, press, getCurrentRoute } = await openSigning({

@@ -9,7 +9,7 @@ import { SigningSteps } from "./signing-steps";
 
 export function SignWaiverScreen({ navigation, route }: ScreenProps<"SignWaiver">) {
   const { bookingId, nextRoute } = route.params;
-  const formQuery = useWaiverFormQuery(bookingId);
+  const formQuery = useWaiverFormQuery(route.params);
   const { data: booking } = useBookingQuery(bookingId);
 
   function leaveScreen(isCompleteOnDevice: boolean) {
@@ -23,7 +23,7 @@ export function SignWaiverScreen({ navigation, route }: ScreenProps<"SignWaiver"
   if (formQuery.data) {
     return (
       <SigningSteps
-        bookingId={bookingId}
+        target={route.params}
         form={formQuery.data}
         signerName={booking?.waivers.length === 0 ? booking.customer.name : undefined}
         onHandBack={leaveScreen}

@@ -3,7 +3,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useStore } from "zustand";
 
 import { EmptyState, FormScreen, Screen } from "@/components/ui";
-import { useSigningApi } from "@/hooks/use-waivers";
+import { useSigningApi, type SigningTarget } from "@/hooks/use-waivers";
 import type { WaiverForm } from "@/lib/api/schema";
 import { playHaptic } from "@/lib/haptics";
 import { countMissingWaivers } from "@/lib/waivers/messages";
@@ -21,15 +21,15 @@ import { useRiderLock } from "./use-rider-lock";
 const SIGNER_FIELDS_OFFSET = 160;
 
 interface SigningStepsProps {
-  bookingId: string;
+  target: SigningTarget;
   form: WaiverForm;
   signerName: string | undefined;
   /** `isComplete` tells whether every rider has signed. */
   onHandBack: (isComplete: boolean) => void;
 }
 
-export function SigningSteps({ bookingId, form, signerName, onHandBack }: SigningStepsProps) {
-  const signingApi = useSigningApi(bookingId);
+export function SigningSteps({ target, form, signerName, onHandBack }: SigningStepsProps) {
+  const signingApi = useSigningApi(target);
   const [flow] = useState(() => new SigningFlow(signingApi, form, signerName));
   const state = useStore(flow.store);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
