@@ -46,9 +46,9 @@ it.each([
   ["Invoice", {}, { name: "BookingDocuments", params: { ...PARAMS, kind: "invoice" } }],
   ["Swap Spark 1", OUT_BOOKING, { name: "SwapOut", params: { ...PARAMS, lineId: "line-1" } }],
 ])("navigates from %s (case %#)", async (label, overrides, expectedRoute) => {
-  const { pressButton, getCurrentRoute } = await renderDetail(overrides);
+  const { user, getCurrentRoute } = await renderDetail(overrides);
 
-  await pressButton(new RegExp(`^${label}$`));
+  await user.press(screen.getByLabelText(label));
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });
