@@ -10,6 +10,8 @@ from slipway.core.errors import InvalidFieldError
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 25_000_000
 MAX_STORED_EDGE_PIXELS = 2000
+# A narrower image would have no pixels left when it is scaled down, here or in a PDF.
+MAX_ASPECT_RATIO = 100
 JPEG_QUALITY = 85
 # `ImageOps.exif_transpose` also rewrites the EXIF block, which fails if another tag is damaged.
 TRANSPOSITIONS_BY_ORIENTATION = {
@@ -40,6 +42,9 @@ def decode_image(content: bytes) -> Image.Image:
         # Only the header has been read at this point.
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise build_pixel_limit_error()
+        if max(source.size) > MAX_ASPECT_RATIO * min(source.size):
+            message = f"image size={source.size} exceeds max_aspect_ratio={MAX_ASPECT_RATIO}"
+            raise InvalidFieldError("file", "invalid_image", message)
         bounds = (MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS)
         source.draft("RGB", bounds)
         orientation = source.getexif().get(ExifTags.Base.Orientation, 1)

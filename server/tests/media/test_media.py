@@ -100,3 +100,10 @@ async def test_retried_upload_returns_the_first_key(owner):
     request = {"files": {"file": build_image()}, "headers": {"Idempotency-Key": "upload-1"}}
     first_response = await owner.post("/media", **request)
     assert (await owner.post("/media", **request)).json() == first_response.json()
+
+
+async def test_upload_refuses_an_image_too_narrow_to_scale(owner):
+    content = BytesIO()
+    Image.new("RGB", (60_000, 1)).save(content, "PNG")
+    response = await owner.post("/media", files={"file": content.getvalue()})
+    assert read_error(response) == (422, "invalid_image")
