@@ -2,11 +2,13 @@
 
 from datetime import timedelta
 
+from slipway.bookings.confirmation import confirm_pending_booking
 from slipway.bookings.expiry import release_expired_bookings
 from slipway.bookings.locks import lock_booking
 from slipway.bookings.models import CANCELLED_STATUSES
 from slipway.core.context import BusinessContext
 from slipway.core.errors import ApiError, ConflictError
+from slipway.core.money import MAX_AMOUNT
 from slipway.core.rate_limits import RateLimit, enforce_rate_limit
 from slipway.payments.card_charges import settle_card_charge, start_card_charge
 from slipway.payments.requests import CardChargeCreate, CardInput
@@ -34,9 +36,14 @@ async def pay_deposit(
     if booking.status != "pending":
         return
 
+    # Staff may have lowered the total since the deposit was calculated.
+    amount = min(online_booking.deposit_amount, booking.balance, MAX_AMOUNT)
+    if amount <= 0:
+        await confirm_pending_booking(context, booking)
+        return
+
     charge = CardChargeCreate(
-        # Staff may have lowered the total since the deposit was calculated.
-        amount=min(online_booking.deposit_amount, booking.balance),
+        amount=amount,
         card=card,
         reference="Online deposit",
         receipt_email=booking.contact_email,

@@ -108,3 +108,12 @@ async def test_rejected_card_number_is_not_echoed(widget, pending_booking):
     response = await widget.post_deposit(pending_booking, number="4242 4242 4242 424x")
     assert response.status_code == 422
     assert "4242" not in response.text
+
+
+async def test_booking_discounted_to_nothing_is_confirmed_without_a_charge(
+    owner, widget, pending_booking, card_gateway
+):
+    discount = {"kind": "discount", "amount": "50", "reason": "Prize"}
+    await owner.post_json(f"/bookings/{pending_booking['id']}/adjustments", discount)
+    assert read_json(await widget.post_deposit(pending_booking))["status"] == "confirmed"
+    assert card_gateway.charges == {}
