@@ -11,6 +11,7 @@ from sqlmodel import col
 from slipway.bookings.models import Booking, BookingLine, Delivery
 from slipway.bookings.responses import BookingDetail, BookingLineDetail, DeliveryResponse
 from slipway.bookings.summaries import (
+    LINE_FLEET_ITEM,
     MATCH_RANGE,
     START_ORDER,
     get_range_parameters,
@@ -21,7 +22,6 @@ from slipway.core.context import BusinessContext
 from slipway.core.errors import NotFoundError
 from slipway.core.queries import build_json_array, build_json_object, get_schema_columns
 from slipway.core.tables import DeletableRecord
-from slipway.fleet.models import FleetItem
 from slipway.inspections.models import Inspection
 from slipway.inspections.schemas import InspectionResponse
 from slipway.outbox.models import OutboxMessage
@@ -52,8 +52,8 @@ SELECT_DETAILS = select_bookings(
     lines=select_lines(
         BookingLineDetail,
         duration_minutes=cast(LINE_SECONDS, Integer) // 60,
-        capacity=col(FleetItem.capacity),
-        standard_vest_count=col(FleetItem.standard_vest_count),
+        capacity=LINE_FLEET_ITEM.c.capacity,
+        standard_vest_count=LINE_FLEET_ITEM.c.standard_vest_count,
     ),
     delivery=select(build_json_object(get_schema_columns(DeliveryResponse, Delivery)))
     .where(col(Delivery.booking_id) == Booking.id)

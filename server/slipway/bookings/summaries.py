@@ -12,8 +12,10 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal_column,
     or_,
     select,
+    true,
 )
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -54,6 +56,13 @@ CUSTOMER = (
     .correlate(Booking)
     .scalar_subquery()
 )
+# The limit makes this one look-up per line. A join would hash the whole fleet for each booking.
+LINE_FLEET_ITEM = (
+    select(FleetItem)
+    .where(col(FleetItem.id) == BookingLine.fleet_item_id)
+    .limit(literal_column("1"))
+    .lateral()
+)
 DELIVERY_KIND = select(col(Delivery.kind)).where(col(Delivery.booking_id) == Booking.id)
 FLEET_ITEM_DUE_BACK_AT = case(
     (
@@ -80,14 +89,14 @@ def select_lines(schema: type[BaseModel], **expressions: SqlExpression) -> Colum
     columns = get_schema_columns(
         schema,
         BookingLine,
-        fleet_item_name=col(FleetItem.name),
-        fleet_item_type=col(FleetItem.type),
+        fleet_item_name=LINE_FLEET_ITEM.c.name,
+        fleet_item_type=LINE_FLEET_ITEM.c.type,
         fleet_item_due_back_at=FLEET_ITEM_DUE_BACK_AT,
         **expressions,
     )
     return (
         select(build_json_array(columns, col(BookingLine.position)))
-        .join_from(BookingLine, FleetItem)
+        .join_from(BookingLine, LINE_FLEET_ITEM, true())
         .where(col(BookingLine.booking_id) == Booking.id, col(BookingLine.deleted_at).is_(None))
         .scalar_subquery()
     )

@@ -6,7 +6,7 @@ from sqlmodel import col
 from slipway.bookings.availability import BookingConflictError
 from slipway.bookings.creation import create_booking
 from slipway.bookings.models import Booking
-from slipway.bookings.requests import BookingInput
+from slipway.bookings.requests import BookingInput, BookingLineInput
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import truncate_to_minute
 from slipway.core.errors import ConflictError, RateLimitedError
@@ -62,7 +62,13 @@ async def create_online_booking(
         message = f"total={quote.total} differs from expected_total={request.expected_total}"
         raise ConflictError("price_changed", message)
 
-    booking_input = BookingInput.model_validate(request.model_dump() | {"startsAt": starts_at})
+    booking_input = BookingInput(
+        customer=request.customer,
+        starts_at=starts_at,
+        lines=[BookingLineInput.from_record(line) for line in request.lines],
+        rider_count=request.rider_count,
+        delivery=request.delivery,
+    )
     awaits_deposit = quote.deposit_amount > 0
     try:
         booking = await create_booking(context, booking_input, "online", awaits_deposit)

@@ -5,7 +5,8 @@ from pydantic import Field
 
 from slipway.bookings.requests import DeliveryInput
 from slipway.core.money import Amount
-from slipway.core.schemas import ApiModel, BusinessDate, EmailAddress, Name, PhoneText, Timestamp
+from slipway.core.schemas import ApiModel, BusinessDate, EmailAddress, Timestamp
+from slipway.customers.schemas import CustomerContact
 from slipway.fleet.models import MIN_DURATION_MINUTES
 from slipway.payments.requests import CardInput
 from slipway.zones.schemas import Postcode
@@ -46,9 +47,7 @@ class WidgetQuoteRequest(ApiModel):
     delivery: WidgetDeliveryArea | None = None
 
 
-class OnlineContact(ApiModel):
-    name: Name
-    phone: PhoneText
+class OnlineContact(CustomerContact):
     email: EmailAddress
 
 
