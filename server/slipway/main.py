@@ -7,7 +7,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from slipway.core.error_handlers import ErrorResponse, add_error_handlers
 from slipway.core.runtime import Adapters, Runtime
-from slipway.core.scheduler import create_scheduler
+from slipway.core.scheduler import JobScheduler
 from slipway.core.settings import Settings
 from slipway.jobs import JOBS
 from slipway.routes import ROUTERS
@@ -21,10 +21,10 @@ async def run_jobs(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     # Garbage collection would otherwise rescan the modules and schemas in the middle of a request.
     gc.freeze()
-    scheduler = create_scheduler(runtime, JOBS)
+    scheduler = JobScheduler(runtime, JOBS)
     scheduler.start()
     yield
-    scheduler.shutdown()
+    await scheduler.stop()
     await runtime.engine.dispose()
 
 

@@ -20,8 +20,8 @@ async def create_booking(
     awaits_deposit: bool = False,
 ) -> Booking:
     """With `awaits_deposit`, the booking is pending, and its event waits for the confirmation."""
-    customer = await resolve_customer(context, request)
     plan = await plan_booking(context, request, None, lock=True)
+    customer = await resolve_customer(context, request)
     rider_count = validate_rider_count(request.rider_count or len(plan.lines), plan.max_rider_count)
     await require_available(context, plan.lines)
 

@@ -16,6 +16,8 @@ from slipway.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from slipway.core.money import round_money
 from slipway.fleet.models import FleetItem
 
+MAX_SPAN_DAY_COUNT = 366
+
 
 @dataclass(frozen=True)
 class PlannedLine(Slot):
@@ -101,11 +103,24 @@ def plan_lines(
         if line.state == "returned":
             planned_lines.append(keep_line(line, fleet_items))
     require_distinct_slots([line for line in planned_lines if not line.is_returned])
+    require_bounded_span([line for line in planned_lines if line.is_moved])
     return planned_lines
 
 
 def build_line_out_error(line: BookingLine) -> ConflictError:
     return ConflictError("line_out", f"line_id={line.id} is out; only its duration can change")
+
+
+def require_bounded_span(slots: Sequence[Slot]) -> None:
+    """The availability check reads everything between the first start and the last end."""
+    if not slots:
+        return
+    span = max(slot.ends_at for slot in slots) - min(slot.starts_at for slot in slots)
+    if span > timedelta(days=MAX_SPAN_DAY_COUNT):
+        message = f"lines span day_count={span.days}, over max_day_count={MAX_SPAN_DAY_COUNT}"
+        raise InvalidFieldError(
+            "lines", "booking_too_long", message, max_day_count=MAX_SPAN_DAY_COUNT
+        )
 
 
 def require_distinct_slots(slots: Sequence[Slot]) -> None:

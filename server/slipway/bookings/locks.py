@@ -1,4 +1,4 @@
-"""Row locks. Take them in this order: booking, fleet items, counters."""
+"""Row locks. Take them in this order: booking, fleet items, customer, counters."""
 
 from collections.abc import Collection
 from uuid import UUID

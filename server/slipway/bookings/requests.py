@@ -1,9 +1,10 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from slipway.bookings.models import DeliveryKind
+from slipway.core.dates import truncate_to_minute
 from slipway.core.money import Amount
 from slipway.core.schemas import ApiModel, LongText, RequiredShortText, ShortText, Timestamp
 from slipway.customers.schemas import CustomerContact
@@ -12,6 +13,9 @@ from slipway.zones.schemas import Postcode
 
 MAX_LINE_COUNT = 60
 
+# The availability check compares whole minutes.
+StartTime = Annotated[Timestamp, AfterValidator(truncate_to_minute)]
+
 
 class BookingLineInput(ApiModel):
     # Names the stored line that an edit keeps or changes.
@@ -19,7 +23,7 @@ class BookingLineInput(ApiModel):
     fleet_item_id: UUID
     duration_minutes: DurationMinutes
     # Defaults to the booking's `starts_at`.
-    starts_at: Timestamp | None = None
+    starts_at: StartTime | None = None
     # Keeps the stored price when only the fleet item changes, as in a swap.
     keep_price: bool = False
 
@@ -39,7 +43,7 @@ class RentalInput(ApiModel):
     """What a booking's price and availability depend on."""
 
     # Defaults to the current minute, as for a walk-up.
-    starts_at: Timestamp | None = None
+    starts_at: StartTime | None = None
     lines: Annotated[list[BookingLineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)]
     delivery: DeliveryQuoteInput | None = None
 

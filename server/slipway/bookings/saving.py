@@ -22,7 +22,7 @@ async def resolve_customer(context: BusinessContext, request: BookingInput) -> C
     if request.customer:
         return await find_or_create_customer(context, normalize_contact(context, request.customer))
     assert request.customer_id, "BookingInput requires customer or customer_id"
-    return await context.get_record(Customer, request.customer_id)
+    return await context.get_record(Customer, request.customer_id, lock=True)
 
 
 def save_line(

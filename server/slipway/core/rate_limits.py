@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 
 from sqlalchemy import DateTime, bindparam, case, delete
@@ -59,9 +60,19 @@ async def enforce_rate_limit(context: Context, limit: RateLimit, subject: str) -
         )
 
 
+def get_client_network(address: str) -> str:
+    """An IPv6 client can use any address of its /64 network, so the network is counted."""
+    try:
+        ipv6_address = IPv6Address(address)
+    except ValueError:
+        return address
+    return str(ipv6_address.ipv4_mapped or IPv6Network((int(ipv6_address), 64), strict=False))
+
+
 async def enforce_client_rate_limit(context: Context, limit: RateLimit, address: str) -> None:
     max_request_count = limit.max_request_count * context.settings.client_rate_limit_factor
-    await enforce_rate_limit(context, replace(limit, max_request_count=max_request_count), address)
+    scaled_limit = replace(limit, max_request_count=max_request_count)
+    await enforce_rate_limit(context, scaled_limit, get_client_network(address))
 
 
 async def reset_rate_limit(context: Context, limit: RateLimit, subject: str) -> None:

@@ -41,9 +41,6 @@ class JobScheduler:
     def start(self) -> None:
         self._scheduler.start()
 
-    def shutdown(self) -> None:
-        self._scheduler.shutdown()
-
     async def stop(self) -> None:
         """Let running jobs finish: a message cancelled while it is sent would be sent again."""
         self._scheduler.pause()
@@ -63,6 +60,3 @@ class JobScheduler:
                 logger.warning("job is postponed; database is unavailable: %s", description)
             else:
                 logger.exception("job failed")
-
-
-create_scheduler = JobScheduler

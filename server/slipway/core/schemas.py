@@ -14,6 +14,7 @@ from pydantic import (
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticKnownError
 
 MIN_TIMESTAMP = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2100, 1, 1, tzinfo=UTC)
@@ -49,12 +50,19 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def normalize_name(name: str) -> str:
+    """`str.split` also drops separator characters that Pydantic's stripping keeps."""
+    if not (name := collapse_whitespace(name)):
+        raise PydanticKnownError("string_too_short", {"min_length": 1})
+    return name
+
+
 def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
 Name = Annotated[
-    str, StringConstraints(min_length=1, max_length=100), AfterValidator(collapse_whitespace)
+    str, StringConstraints(min_length=1, max_length=100), AfterValidator(normalize_name)
 ]
 ShortText = Annotated[str, StringConstraints(max_length=200)]
 RequiredShortText = Annotated[str, StringConstraints(min_length=1, max_length=200)]

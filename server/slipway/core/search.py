@@ -13,7 +13,7 @@ MAX_TERM_COUNT = 6
 
 
 def normalize_search_text(text: str) -> str:
-    return anyascii(text).lower().replace("'", "")
+    return anyascii(text).lower().replace("'", "").replace("\0", "")
 
 
 def build_search_text(name: str, phone: str, email: str | None) -> str:

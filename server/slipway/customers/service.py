@@ -32,7 +32,10 @@ async def find_or_create_customer(context: BusinessContext, contact: CustomerCon
     `contact.phone` is in E.164 format. Only staff add an email address to a stored customer.
     """
     name = normalize_search_text(contact.name)
-    for customer in await context.list_records(Customer, col(Customer.phone) == contact.phone):
+    customers = await context.list_records(
+        Customer, col(Customer.phone) == contact.phone, order_by=col(Customer.id), lock=True
+    )
+    for customer in customers:
         if normalize_search_text(customer.name) == name:
             if context.staff_member and contact.email:
                 change_customer(context, customer, CustomerUpdate(email=contact.email))

@@ -1,5 +1,6 @@
 """Sends due messages. Each stays locked while it is sent, so only one process sends it."""
 
+import asyncio
 import logging
 from collections.abc import Mapping
 from datetime import timedelta
@@ -17,6 +18,8 @@ from slipway.outbox.queueing import MessageHandler, MessageObsoleteError
 
 logger = logging.getLogger(__name__)
 
+# A sender that never answers would otherwise stop its channel until the process restarts.
+DELIVERY_TIMEOUT_SECONDS = 120
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=10)
 MAX_RETRY_AGE = timedelta(days=7)
@@ -42,7 +45,7 @@ async def attempt_delivery(
     context: BusinessContext, message: OutboxMessage, handlers: Mapping[str, MessageHandler]
 ) -> None:
     try:
-        async with context.session.begin_nested():
+        async with context.session.begin_nested(), asyncio.timeout(DELIVERY_TIMEOUT_SECONDS):
             await handlers[message.kind](context, message)
     except Exception as error:
         await context.session.refresh(message)

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from slipway.core.dependencies import ClientAddress
 from slipway.core.idempotency import CreatedRecord, Idempotency
+from slipway.core.rate_limits import get_client_network
 from slipway.widget import availability, catalog, creation, deposits
 from slipway.widget.dependencies import WidgetReadContext, WidgetWriteContext
 from slipway.widget.details import get_online_booking, read_online_booking_detail
@@ -83,7 +84,9 @@ async def create_online_booking(
 
     async def write() -> CreatedRecord:
         nonlocal online_booking
-        online_booking = await creation.create_online_booking(context, body, client_address)
+        online_booking = await creation.create_online_booking(
+            context, body, get_client_network(client_address)
+        )
         return CreatedRecord(id=online_booking.id)
 
     created = await idempotency.run_once(context, body, CreatedRecord, write)

@@ -44,6 +44,8 @@ async def normalize_zone(context: BusinessContext, zone: DeliveryZone) -> None:
     postcodes.pop("", None)
     zone.postcodes = list(postcodes.values())
 
+    # The business's lock keeps two zones from taking one postcode at once.
+    await context.session.refresh(context.business, with_for_update={"key_share": True})
     other_zones = await context.list_records(DeliveryZone, col(DeliveryZone.id) != zone.id)
     zones_by_postcode = index_zones_by_postcode(other_zones, country)
     for normalized_postcode, postcode in postcodes.items():

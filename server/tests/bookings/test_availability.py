@@ -134,3 +134,18 @@ async def test_multi_day_line_blocks_the_days_between(owner, jet_ski):
     await owner.create_booking(jet_ski, minutes=3 * 24 * 60)
     starts_at = get_iso_time("12:00", TEST_DATE + timedelta(days=2))
     assert (await owner.post_booking(jet_ski, startsAt=starts_at)).status_code == 409
+
+
+async def test_start_with_seconds_is_stored_as_its_minute(owner, jet_ski):
+    await owner.update_business(bufferMinutes=0)
+    booking = await owner.create_booking(jet_ski, start="10:00:30")
+    assert booking["startsAt"] == get_iso_time("10:00")
+    assert (await owner.post_booking(jet_ski, start="11:00")).status_code == 201
+
+
+async def test_lines_that_are_years_apart_are_refused(owner, jet_ski):
+    lines = [
+        {"fleetItemId": jet_ski["id"], "durationMinutes": 60, "startsAt": starts_at}
+        for starts_at in ("2017-07-10T14:00:00Z", "2027-07-10T14:00:00Z")
+    ]
+    assert read_error(await owner.post_booking(lines=lines)) == (422, "booking_too_long")

@@ -24,3 +24,12 @@ async def test_failed_commit_is_an_error_response(owner, runtime):
     event.listen(runtime.engine.sync_engine, "commit", fail_commit, once=True)
     response = await owner.post("/customers", json=CUSTOMER)
     assert read_error(response) == (503, "database_unavailable")
+
+
+async def test_name_of_separator_characters_is_blank(owner):
+    response = await owner.post("/customers", json=CUSTOMER | {"name": "\x1c\x1f"})
+    assert read_error(response) == (422, "validation_failed")
+
+
+async def test_search_ignores_a_nul_character(owner, booking):
+    assert len(await owner.get_json("/bookings/search", search="Ele\0na")) == 1

@@ -62,3 +62,14 @@ async def test_permanent_error_ends_the_retries(dispatch, error, expected_status
 async def test_message_fails_after_a_week_of_retries(dispatch, clock):
     clock.advance(days=8)
     assert await dispatch(ScriptedHandler(OSError())) == "failed"
+
+
+async def test_sender_that_never_answers_is_retried(dispatch, clock, monkeypatch):
+    async def wait_forever(context, message):
+        await asyncio.Event().wait()
+
+    with monkeypatch.context() as patch:
+        patch.setattr("slipway.outbox.dispatcher.DELIVERY_TIMEOUT_SECONDS", 0)
+        assert await dispatch(wait_forever) == "pending"
+    clock.advance(seconds=5)
+    assert await dispatch(ScriptedHandler()) == "sent"

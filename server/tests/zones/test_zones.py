@@ -1,3 +1,5 @@
+import asyncio
+
 from tests.support.api import read_error
 
 
@@ -22,3 +24,9 @@ async def test_deleted_zone_leaves_the_list(owner):
     zone = await owner.create_zone()
     await owner.delete(f"/delivery-zones/{zone['id']}")
     assert await owner.get_json("/delivery-zones") == []
+
+
+async def test_concurrent_zones_cannot_share_a_postcode(owner):
+    bodies = [{"name": f"Zone {index}", "fee": "5", "postcodes": ["33141"]} for index in range(4)]
+    responses = await asyncio.gather(*(owner.post("/delivery-zones", json=body) for body in bodies))
+    assert sorted(response.status_code for response in responses) == [201, 422, 422, 422]
