@@ -284,7 +284,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_booking_time_range",
         "booking",
-        ["business_id", sa.literal_column("tstzrange(starts_at, ends_at)")],
+        [sa.literal_column("tstzrange(starts_at, ends_at)"), "business_id"],
         unique=False,
         postgresql_using="gist",
     )
@@ -435,9 +435,9 @@ def upgrade() -> None:
         op.f("ix_booking_line_booking_id"), "booking_line", ["booking_id"], unique=False
     )
     op.create_index(
-        op.f("ix_booking_line_business_id_occupied_range"),
+        op.f("ix_booking_line_occupied_range_business_id"),
         "booking_line",
-        ["business_id", "occupied_range"],
+        ["occupied_range", "business_id"],
         unique=False,
         postgresql_using="gist",
     )
@@ -878,7 +878,7 @@ def downgrade() -> None:
         "ix_booking_line_out", table_name="booking_line", postgresql_where=sa.text("state = 'out'")
     )
     op.drop_index(
-        op.f("ix_booking_line_business_id_occupied_range"),
+        op.f("ix_booking_line_occupied_range_business_id"),
         table_name="booking_line",
         postgresql_using="gist",
     )

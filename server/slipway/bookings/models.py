@@ -38,8 +38,8 @@ class Booking(DeletableRecord, table=True):
         Index(None, "customer_id", "starts_at"),
         Index(
             "ix_booking_time_range",
-            "business_id",
             text("tstzrange(starts_at, ends_at)"),
+            "business_id",
             postgresql_using="gist",
         ),
         Index("ix_booking_out", "business_id", postgresql_where=text("status = 'checked_out'")),
@@ -99,7 +99,8 @@ class BookingLine(DeletableRecord, table=True):
     __table_args__ = (
         Index(None, "booking_id"),
         OCCUPIED_RANGE,
-        Index(None, "business_id", "occupied_range", postgresql_using="gist"),
+        # A GiST index splits by its first column, so the range goes first.
+        Index(None, "occupied_range", "business_id", postgresql_using="gist"),
         Index(
             "ix_booking_line_out",
             "fleet_item_id",
