@@ -139,7 +139,11 @@ test("opens offline after a cold start without having been viewed", async ({ pag
   const spark = await business.createFleetItem();
   await bookHour(business, spark.id, business.getTimeToday("12:00"));
   await openApp();
-  await page.waitForFunction(() => /\["calendar","day","2027-06-12"\]/.test(Object.values(localStorage).join()));
+  await page.waitForFunction(() =>
+    ['["calendar","day","2027-06-12"]', '["fleet-items"]'].every((queryKey) =>
+      Object.values(localStorage).join().includes(queryKey),
+    ),
+  );
   await network.disconnect();
   await page.reload();
 

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from slipway.bookings.cancellation import NOT_STARTED_STATUSES
 from slipway.bookings.occupancy import Block, find_overlapping_blocks
 from slipway.bookings.responses import BookingLineSummary, BookingSummary
+from slipway.core.schemas import MAX_TIMESTAMP, MIN_TIMESTAMP
 from slipway.fleet.models import FleetItem
 from slipway.fleet.ordering import get_fleet_sort_key
 from slipway.unavailability.schemas import BookingMove, MovedLine
@@ -43,7 +44,8 @@ class MovePlanner:
         self, booking: BookingSummary, lines: Sequence[BookingLineSummary]
     ) -> BookingMove:
         """Each of `lines` keeps its fleet item if that is free, or else gets a substitute."""
-        if booking.status not in NOT_STARTED_STATUSES:
+        is_in_range = all(MIN_TIMESTAMP <= line.starts_at < MAX_TIMESTAMP for line in lines)
+        if booking.status not in NOT_STARTED_STATUSES or not is_in_range:
             return BookingMove(booking_id=booking.id, lines=[], failure="not_movable")
         blocks = [block for block in self.blocks if block.booking_id != booking.id]
         own_items = {

@@ -131,11 +131,11 @@ async def create_period(context: BusinessContext, request: UnavailabilityPeriodI
 async def update_period(
     context: BusinessContext, period_id: UUID, request: UnavailabilityPeriodInput
 ) -> Period:
-    period = await context.get_record(Period, period_id)
+    period = await context.get_record(Period, period_id, lock=True)
     await validate_scope(context, request)
     return period.sqlmodel_update(dict(request))
 
 
 async def delete_period(context: BusinessContext, period_id: UUID) -> None:
-    period = await context.get_record(Period, period_id)
+    period = await context.get_record(Period, period_id, lock=True)
     period.deleted_at = context.now

@@ -87,6 +87,14 @@ async def test_booking_that_is_out_is_not_movable(owner, booking, clock):
     assert move["failure"] == "not_movable"
 
 
+async def test_move_past_the_last_supported_time_is_not_movable(owner, jet_ski):
+    booking = await owner.create_booking(jet_ski, start="22:00")
+
+    [move] = await move_bookings(owner, booking, date="2099-12-31")
+
+    assert move["failure"] == "not_movable"
+
+
 async def test_preview_matches_the_move_and_writes_nothing(owner, booking):
     options = {"date": str(NEXT_DATE)}
 
