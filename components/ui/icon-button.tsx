@@ -4,6 +4,7 @@ import { radii, sizes, type ColorName } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
+import { useAddButtonClearance } from "./toast";
 import { Touchable } from "./touchable";
 
 const ICON_COLORS = {
@@ -43,6 +44,7 @@ export function IconButton({
 }
 
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
+  useAddButtonClearance();
   const styles = useStyles();
   return (
     <Touchable label={label} onPress={onPress} style={styles.addButton}>

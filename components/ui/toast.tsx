@@ -1,4 +1,6 @@
-import { useEffect } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useFocusEffect } from "@react-navigation/native";
+import { use, useCallback, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -47,6 +49,25 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+const useClearanceStore = create(() => ({ minBottom: 0 }));
+
+/** Keeps toasts above the add button of the focused tab, so that a tap meant for it hits no action. */
+export function useAddButtonClearance(): void {
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  useFocusEffect(
+    useCallback(() => {
+      if (tabBarHeight === undefined) return undefined;
+      const clearance = { minBottom: tabBarHeight + sizes.addButtonClearance };
+      useClearanceStore.setState(clearance, true);
+      return () => {
+        // A newly mounted tab registers before the previous tab loses focus.
+        if (useClearanceStore.getState() === clearance)
+          useClearanceStore.setState({ minBottom: 0 });
+      };
+    }, [tabBarHeight]),
+  );
+}
+
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   return toast && <Toast toast={toast} />;
@@ -56,6 +77,7 @@ function Toast({ toast }: { toast: ActiveToast }) {
   const { message, tone = "success", action } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { minBottom } = useClearanceStore();
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -72,7 +94,7 @@ function Toast({ toast }: { toast: ActiveToast }) {
     <KeyboardStickyView
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: Math.max(insets.bottom + BOTTOM_OFFSET, minBottom) }]}
     >
       <Animated.View role="status" pointerEvents="box-none" style={[styles.toast, entranceStyle]}>
         <View style={styles.content}>
