@@ -94,6 +94,16 @@ export function useSendWaiverLinkMutation(id: string) {
   });
 }
 
+export function useMarkWaiverLinkSharedMutation(id: string) {
+  return useMutation({
+    mutationFn: () =>
+      unwrapResponse(
+        api.POST("/bookings/{id}/waiver-link/mark-shared", { params: { path: { id } } }),
+      ),
+    onSuccess: useStoreBooking(),
+  });
+}
+
 export function useVoidWaiverMutation(id: string) {
   const queryClient = useQueryClient();
   const storeBooking = useStoreBooking();

@@ -1,8 +1,10 @@
-import type { BookingDetail } from "@/lib/api/schema";
+import type { BookingDetail, BookingLineDetail } from "@/lib/api/schema";
+import { getAmountSign } from "@/lib/money";
 
 import type { BookingFormValues, LineValue, SelectedCustomer } from "./form-values";
 
 export const DEFAULT_DURATION_MINUTES = 60;
+const MINUTE_MS = 60_000;
 
 export const BLANK_VALUES: BookingFormValues = {
   customer: null,
@@ -72,9 +74,24 @@ export function buildEditValues(booking: BookingDetail): BookingFormValues {
   return { ...copyBooking(booking, lines), startsAt: booking.startsAt, notes: booking.notes };
 }
 
+/** A mid-rental swap adds a line that starts in the time left when an earlier line came back. */
+function isReplacementLine(line: BookingLineDetail, earlierLines: BookingLineDetail[]): boolean {
+  const startsAtMs = Date.parse(line.startsAt);
+  return earlierLines.some(
+    ({ startsAt, returnedAt, endsAt }) =>
+      returnedAt !== null &&
+      startsAtMs > Date.parse(returnedAt) - MINUTE_MS &&
+      startsAtMs < Date.parse(endsAt) &&
+      (startsAtMs > Date.parse(startsAt) || getAmountSign(line.price) === 0),
+  );
+}
+
 /** The same customer, delivery and riders, on those fleet items that `offeredIds` still has. */
 export function buildRepeatValues(booking: BookingDetail, offeredIds: string[]): BookingFormValues {
-  const linesByFleetItem = new Map(booking.lines.map((line) => [line.fleetItemId, line]));
+  const bookedLines = booking.lines.filter(
+    (line, index) => !isReplacementLine(line, booking.lines.slice(0, index)),
+  );
+  const linesByFleetItem = new Map(bookedLines.map((line) => [line.fleetItemId, line]));
   const lines = [...linesByFleetItem.values()]
     .filter(({ fleetItemId }) => offeredIds.includes(fleetItemId))
     .map(({ fleetItemId, durationMinutes }) => ({ fleetItemId, durationMinutes, offsetMs: 0 }));

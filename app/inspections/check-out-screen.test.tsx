@@ -45,6 +45,13 @@ test("leads to signing while a rider has not signed", async () => {
   });
 });
 
+test("signs for the head count taken at check-out", async () => {
+  const { press, getCurrentRoute } = await renderCheckOut({ riderCount: 2, signedWaiverCount: 0 });
+  await press("Decrease Riders");
+  await press("Sign waiver");
+  expect(getCurrentRoute()).toMatchObject({ name: "SignWaiver", params: { riderCount: 1 } });
+});
+
 test("unblocks when the head count is lowered to the signed riders", async () => {
   const { press, listBodies } = await renderCheckOut({ riderCount: 2 });
   await press("Decrease Riders");

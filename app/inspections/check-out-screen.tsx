@@ -75,7 +75,11 @@ function CheckOutForm({ booking, firstLineId }: { booking: BookingDetail; firstL
         title={TITLE}
         submitLabel="Sign waiver"
         onSubmit={() =>
-          navigation.navigate("SignWaiver", { bookingId: booking.id, nextRoute: "CheckOut" })
+          navigation.navigate("SignWaiver", {
+            bookingId: booking.id,
+            nextRoute: "CheckOut",
+            riderCount,
+          })
         }
       >
         <LineCard line={line} progress={flow.progress} />

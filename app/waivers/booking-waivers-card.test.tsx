@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { BookingDetail } from "@/lib/api/schema";
 import { buildBooking } from "@/test/factories/booking";
@@ -79,4 +79,13 @@ test("shows the link as a QR code and shares it", async () => {
   expect(await screen.findByLabelText("QR code of the waiver link")).toBeOnTheScreen();
   await press("Share link");
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(LINK_URL));
+});
+
+test.each(["Share link", "Copy link"])("marks riders as sent after %s", async (label) => {
+  const markShared = mockApi.POST("/bookings/{id}/waiver-link/mark-shared", buildBooking());
+  const { press } = await renderCard();
+  await press("QR code");
+  await screen.findByLabelText("QR code of the waiver link");
+  await press(label);
+  await waitFor(() => expect(markShared).toHaveBeenCalledTimes(1));
 });

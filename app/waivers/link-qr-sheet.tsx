@@ -42,7 +42,7 @@ function LinkQrCode({ booking }: { booking: BookingDetail }) {
               icon={isComplete ? "check-decagram" : "signature-freehand"}
             />
           </Row>
-          <LinkShareButtons url={url} />
+          <LinkShareButtons bookingId={booking.id} url={url} />
         </>
       )}
     </QueryState>

@@ -88,7 +88,7 @@ function SendLinkForm({ booking, onClose }: Omit<LinkSheetProps, "isOpen">) {
         onPress={sendLink}
       />
       <Divider />
-      <LinkShareButtons url={linkQuery.data?.url} />
+      <LinkShareButtons bookingId={booking.id} url={linkQuery.data?.url} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from "preact/hooks";
 
-import { describeError } from "../shared/api";
+import { describeError, hasErrorCode } from "../shared/api";
 import { Notice } from "../shared/notice";
 import { Page, PageContent } from "../shared/page";
 import { Skeleton } from "../shared/skeleton";
@@ -76,11 +76,12 @@ export function BookingFlow({ config, fleetItems, reloadCatalog }: BookingFlowPr
     try {
       const result = await releaseBooking(token);
       if (result.status !== "cancelled") return setBooking(result);
-      setBooking(undefined);
-      goToStep("details", WITHOUT_BOOKING);
     } catch (failure) {
-      setMessage(describeError(failure));
+      // A released booking is deleted, so a retry after a lost response finds none.
+      if (!hasErrorCode(failure, "not_found")) return setMessage(describeError(failure));
     }
+    setBooking(undefined);
+    goToStep("details", WITHOUT_BOOKING);
   }
 
   const onBack = {

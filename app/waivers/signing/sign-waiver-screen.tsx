@@ -3,18 +3,19 @@ import { EmptyState, FormSkeleton, QueryState, Screen, StackHeader } from "@/com
 import { useBookingQuery } from "@/hooks/use-bookings";
 import { useWaiverFormQuery } from "@/hooks/use-waivers";
 import { isApiError } from "@/lib/api/errors";
-import { countMissingWaivers } from "@/lib/waivers/messages";
 
 import { SigningSteps } from "./signing-steps";
 
 export function SignWaiverScreen({ navigation, route }: ScreenProps<"SignWaiver">) {
-  const { bookingId, nextRoute } = route.params;
+  const { bookingId, nextRoute, riderCount } = route.params;
   const formQuery = useWaiverFormQuery(route.params);
   const { data: booking } = useBookingQuery(bookingId);
 
   function leaveScreen(isCompleteOnDevice: boolean) {
     // The last rider may have signed through the link meanwhile.
-    const isComplete = isCompleteOnDevice || (booking && countMissingWaivers(booking) === 0);
+    const isComplete =
+      isCompleteOnDevice ||
+      (booking && booking.signedWaiverCount >= (riderCount ?? booking.riderCount));
     // `popTo` replaces this screen when the route is not in the stack yet.
     if (nextRoute && isComplete) navigation.popTo(nextRoute, { bookingId }, { merge: true });
     else navigation.goBack();

@@ -15,7 +15,7 @@ from slipway.waivers.agreement import prepare_agreement
 from slipway.waivers.copies import STAFF_COPY_LIFETIME, build_copy_url, read_file_name
 from slipway.waivers.form import read_waiver_form, require_open_booking
 from slipway.waivers.link_requests import BUSINESS_LINK_LIMIT, request_waiver_link
-from slipway.waivers.links import build_waiver_url, require_active_link
+from slipway.waivers.links import build_waiver_url, mark_waiver_link_sent, require_active_link
 from slipway.waivers.models import Waiver
 from slipway.waivers.requests import WaiverCreate, WaiverLinkCreate, WaiverParty, WaiverVoid
 from slipway.waivers.responses import (
@@ -72,6 +72,14 @@ async def send_waiver_link(
     return await write_booking_once(
         context, idempotency, body, lambda: request_waiver_link(context, booking_id, body)
     )
+
+
+@router.post("/bookings/{id}/waiver-link/mark-shared")
+async def mark_waiver_link_shared(context: StaffContext, booking_id: RecordId) -> BookingDetail:
+    """Record that staff passed the link on themselves. Safe to repeat."""
+    require_active_link(context, await context.get_record(Booking, booking_id))
+    await mark_waiver_link_sent(context, booking_id)
+    return await read_booking_detail(context, booking_id)
 
 
 @router.get("/waivers/{id}")

@@ -22,6 +22,9 @@ async def build_access_cases(owner, jet_ski, booking):
         AccessCase("create_waiver", f"{booking_url}/waivers", "staff", True, signing),
         AccessCase("get_waiver_link", f"{booking_url}/waiver-link", "staff", True),
         AccessCase("send_waiver_link", f"{booking_url}/waiver-links", "staff", True, channel),
+        AccessCase(
+            "mark_waiver_link_shared", f"{booking_url}/waiver-link/mark-shared", "staff", True
+        ),
         AccessCase("get_waiver", waiver_url, "staff", True),
         AccessCase("get_waiver_pdf_link", f"{waiver_url}/pdf-link", "staff", True),
         AccessCase("void_waiver", f"{waiver_url}/void", "owner", True, reason),

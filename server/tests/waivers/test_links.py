@@ -29,6 +29,11 @@ async def test_link_is_sent(owner, booking, sender, dispatch_outbox, body, expec
     assert f"/waiver/{await read_link_token(owner, booking)}" in message.body
 
 
+async def test_shared_link_counts_as_sent(owner, booking):
+    detail = await owner.post_json(f"/bookings/{booking['id']}/waiver-link/mark-shared")
+    assert detail["waiverLinkSentAt"] is not None
+
+
 async def test_link_counts_as_sent_only_after_delivery(owner, booking, dispatch_outbox):
     assert (await post_link(owner, booking, channel="email")).json()["waiverLinkSentAt"] is None
     await dispatch_outbox()
