@@ -259,6 +259,7 @@ def upgrade() -> None:
         "booking",
         ["customer_id", "starts_at"],
         unique=False,
+        postgresql_include=["id", "business_id", "deleted_at", "number", "status"],
     )
     op.create_index(
         "ix_booking_flagged",
@@ -906,7 +907,11 @@ def downgrade() -> None:
     op.drop_index(
         "ix_booking_flagged", table_name="booking", postgresql_where=sa.text("review_flag")
     )
-    op.drop_index(op.f("ix_booking_customer_id_starts_at"), table_name="booking")
+    op.drop_index(
+        op.f("ix_booking_customer_id_starts_at"),
+        table_name="booking",
+        postgresql_include=["id", "business_id", "deleted_at", "number", "status"],
+    )
     op.drop_index(
         op.f("ix_booking_contact_search_text"),
         table_name="booking",

@@ -35,7 +35,13 @@ class Booking(DeletableRecord, table=True):
     __table_args__ = (
         Index(None, "business_id", "number", unique=True),
         Index(None, "business_id", "starts_at"),
-        Index(None, "customer_id", "starts_at"),
+        # Search reads a customer's bookings and counts their rentals from this index alone.
+        Index(
+            None,
+            "customer_id",
+            "starts_at",
+            postgresql_include=["id", "business_id", "deleted_at", "number", "status"],
+        ),
         Index(
             "ix_booking_time_range",
             text("tstzrange(starts_at, ends_at)"),

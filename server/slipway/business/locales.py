@@ -1,8 +1,8 @@
 """The countries, currencies and time zones that a business can choose."""
 
 from functools import cache
+from importlib.resources import files
 from typing import Annotated
-from zoneinfo import available_timezones
 
 import phonenumbers
 from babel import Locale
@@ -31,6 +31,12 @@ class LocaleOptions(ApiModel):
     time_zones: list[str]
 
 
+def list_time_zones() -> list[str]:
+    """Canonical names only: Hermes on iOS rejects aliases such as US/Eastern."""
+    rows = files("tzdata.zoneinfo").joinpath("zone.tab").read_text(encoding="utf-8").splitlines()
+    return sorted(["UTC", *(row.split("\t")[2] for row in rows if not row.startswith("#"))])
+
+
 @cache
 def get_locale_options() -> LocaleOptions:
     currency_codes = {
@@ -45,15 +51,10 @@ def get_locale_options() -> LocaleOptions:
         CurrencyOption(code=code, name=ENGLISH.currencies.get(code, code))
         for code in sorted(set().union(*currency_codes.values()))
     ]
-    time_zones = [
-        name
-        for name in sorted(available_timezones())
-        if name == "UTC" or ("/" in name and not name.startswith("Etc/"))
-    ]
     return LocaleOptions(
         countries=sorted(countries, key=lambda country: country.name),
         currencies=currencies,
-        time_zones=time_zones,
+        time_zones=list_time_zones(),
     )
 
 

@@ -11,15 +11,14 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     CTE,
     ColumnElement,
-    Executable,
+    DateTime,
     FromClause,
+    Select,
+    Subquery,
     Text,
-    Uuid,
     and_,
-    any_,
     bindparam,
     func,
     literal_column,
@@ -48,13 +47,11 @@ BOOKING_NUMBER = re.compile(r"(?P<prefix>#)?\s*(?P<digits>[0-9]{1,9})")
 SELECT_CANDIDATES = select(col(Booking.id), col(Booking.number), col(Booking.starts_at)).where(
     match_tenant(Booking)
 )
-SELECT_BY_NUMBER = SELECT_CANDIDATES.where(col(Booking.number) == bindparam("number"))
+MATCH_NUMBER = col(Booking.number) == bindparam("number")
+SELECT_SUMMARY_BY_NUMBER = SELECT_SUMMARIES.where(MATCH_NUMBER)
 SELECT_CUSTOMERS = select(
     col(Customer.id), col(Customer.last_active_at), col(Customer.search_text)
 ).where(match_tenant(Customer, include_deleted=True))
-SELECT_SUMMARIES_BY_ID = SELECT_SUMMARIES.where(
-    col(Booking.id) == any_(bindparam("booking_ids", type_=ARRAY(Uuid)))
-)
 
 
 def match_patterns(search_text: Any, names: list[str]) -> ColumnElement[bool]:
@@ -83,8 +80,7 @@ def select_matching_customers(recent_matches: CTE, condition: ColumnElement[bool
     return latest.limit(inline_limit(MAX_RESULT_COUNT)).subquery()
 
 
-@cache
-def build_candidate_select(term_count: int) -> Executable:
+def select_candidates(term_count: int) -> Subquery:
     names = [f"pattern_{index}" for index in range(term_count)]
     recent_matches = select_recent_matches(names)
     # Common text fills the result from recent customers, and is the slowest in a trigram index.
@@ -109,13 +105,28 @@ def build_candidate_select(term_count: int) -> Executable:
         or_(match_patterns(Booking.contact_search_text, names), matches_customer.scalar_subquery()),
     )
     return union(
-        SELECT_BY_NUMBER,
+        SELECT_CANDIDATES.where(MATCH_NUMBER),
         select(
             customer_bookings.c.id, customer_bookings.c.number, customer_bookings.c.starts_at
         ).select_from(customers.join(customer_bookings, true())),
         contact_bookings.limit(inline_limit(MAX_INDEX_MATCH_COUNT)),
         current_bookings,
-    )
+    ).subquery()
+
+
+def rank_bookings(columns: Any) -> tuple[ColumnElement[Any], ...]:
+    """The booking with the typed number, then the others by their distance from now."""
+    offset = columns.starts_at - bindparam("now", type_=DateTime(timezone=True))
+    is_other_number = columns.number.is_distinct_from(bindparam("number"))
+    return is_other_number, func.greatest(offset, -offset), columns.number
+
+
+@cache
+def build_search_select(term_count: int) -> Select[Any]:
+    candidates = select_candidates(term_count)
+    best_ids = select(candidates.c.id).order_by(*rank_bookings(candidates.c))
+    is_best = col(Booking.id).in_(best_ids.limit(inline_limit(MAX_RESULT_COUNT)))
+    return SELECT_SUMMARIES.where(is_best).order_by(*rank_bookings(Booking))
 
 
 def build_pattern(term: str) -> str:
@@ -135,27 +146,19 @@ def build_anchor_pattern(terms: list[str]) -> str | None:
 
 
 async def search_bookings(context: BusinessContext, search: str) -> list[BookingSummary]:
-    """The booking with that number comes first, then the others by their distance from now."""
     number_match = BOOKING_NUMBER.fullmatch(search.strip())
     number = int(number_match["digits"]) if number_match else None
     terms = split_search_terms(search)
     is_number_only = number_match is not None and number_match["prefix"] is not None
     searches_text = not is_number_only and len("".join(terms)) >= MIN_TEXT_LENGTH
 
-    candidates = await context.execute(
-        build_candidate_select(len(terms)) if searches_text else SELECT_BY_NUMBER,
+    return await fetch_summaries(
+        context,
+        build_search_select(len(terms)) if searches_text else SELECT_SUMMARY_BY_NUMBER,
         number=number,
+        now=context.now,
         window_start=context.now - CURRENT_WINDOW,
         window_end=context.now + CURRENT_WINDOW,
         anchor=build_anchor_pattern(terms),
         **{f"pattern_{index}": build_pattern(term) for index, term in enumerate(terms)},
     )
-    ranked_rows = sorted(
-        candidates,
-        key=lambda row: (row.number != number, abs(row.starts_at - context.now), row.number),
-    )
-    booking_ids = [row.id for row in ranked_rows[:MAX_RESULT_COUNT]]
-    if not booking_ids:
-        return []
-    summaries = await fetch_summaries(context, SELECT_SUMMARIES_BY_ID, booking_ids=booking_ids)
-    return sorted(summaries, key=lambda summary: booking_ids.index(summary.id))

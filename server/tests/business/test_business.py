@@ -21,6 +21,7 @@ async def test_concurrent_creates_give_an_account_one_business(anonymous):
     "changes",
     [
         {"timeZone": "Mars/Olympus"},
+        {"timeZone": "US/Eastern"},
         {"currency": "ABC"},
         {"country": "XX"},
         {"taxPct": "101"},
