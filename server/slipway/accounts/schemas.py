@@ -13,17 +13,20 @@ def remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-class SignInAddress(ApiModel):
+class EmailOrPhone(ApiModel):
     email: OptionalEmailAddress = None
     phone: OptionalPhoneText = None
-    # The country in which a `phone` without a country code is read.
-    country: CountryCode | None = None
 
     @model_validator(mode="after")
     def require_one_address(self) -> Self:
         if (self.email is None) == (self.phone is None):
             raise ValueError("exactly one of email and phone is required")
         return self
+
+
+class SignInAddress(EmailOrPhone):
+    # The country in which a `phone` without a country code is read.
+    country: CountryCode | None = None
 
 
 class SessionRequest(SignInAddress):

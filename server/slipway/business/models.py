@@ -13,6 +13,10 @@ from slipway.core.schemas import ApiModel
 from slipway.core.tables import Record, json_field, reference_field
 
 
+def generate_widget_key() -> str:
+    return token_urlsafe(12)
+
+
 class DailyHours(ApiModel):
     """Local opening times of one weekday."""
 
@@ -49,7 +53,7 @@ class Business(Record, table=True):
     invoice_footer: str = ""
     logo_key: str | None = None
 
-    widget_key: str = Field(default_factory=lambda: token_urlsafe(12), unique=True)
+    widget_key: str = Field(default_factory=generate_widget_key, unique=True)
     deposit_pct: Decimal = Decimal(25)
     min_notice_minutes: int = 60
     max_advance_days: int = 180

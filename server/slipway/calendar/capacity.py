@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
+from slipway.business.hours import get_weekday_range, is_open_on
 from slipway.business.models import Business
-from slipway.core.dates import convert_to_utc, get_date_bounds
+from slipway.core.dates import get_date_bounds
 from slipway.unavailability.schemas import UnavailabilityPeriodResponse as Period
 
 
@@ -22,13 +23,13 @@ class BusinessDay:
 
 
 def build_business_day(business: Business, day: date) -> BusinessDay:
-    hours = business.weekly_hours[day.weekday()]
+    opens_at, closes_at = get_weekday_range(business, day)
     return BusinessDay(
         day,
         *get_date_bounds(day, day, business.time_zone),
-        opens_at=convert_to_utc(day, hours.opens_at, business.time_zone),
-        closes_at=convert_to_utc(day, hours.closes_at, business.time_zone),
-        is_open=hours.is_open and day not in business.closed_dates,
+        opens_at=opens_at,
+        closes_at=closes_at,
+        is_open=is_open_on(business, day),
     )
 
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter, Path
 
 from slipway.accounts.dependencies import StaffContext
 from slipway.bookings.details import read_booking_detail
@@ -15,6 +15,7 @@ from slipway.documents.branding import load_logo
 from slipway.documents.links import build_pdf_url, render_linked_file
 from slipway.documents.models import Invoice
 from slipway.documents.previews import read_booking_documents
+from slipway.documents.responses import JpegResponse, PdfResponse, create_pdf_response
 from slipway.documents.sample_invoice import SAMPLE_INVOICE_NUMBER, build_sample_statement
 from slipway.documents.schemas import (
     BookingDocuments,
@@ -26,14 +27,6 @@ from slipway.documents.schemas import (
 from slipway.documents.statement import Seller
 
 router = APIRouter(tags=["documents"])
-
-
-class PdfResponse(Response):
-    media_type = "application/pdf"
-
-
-class JpegResponse(Response):
-    media_type = "image/jpeg"
 
 
 def build_invoice_link(context: BusinessContext, invoice: Invoice) -> InvoiceLink:
@@ -95,12 +88,7 @@ async def download_document(
     context: PublicContext, token: str, _file_name: Annotated[str, Path(alias="fileName")]
 ) -> PdfResponse:
     """`token` alone selects the document. `fileName` is for viewers that show the URL's end."""
-    pdf_file = await render_linked_file(context, token)
-    headers = {
-        "Content-Disposition": f'inline; filename="{pdf_file.file_name}"',
-        "Cache-Control": "private, no-store",
-    }
-    return PdfResponse(pdf_file.content, headers=headers)
+    return create_pdf_response(await render_linked_file(context, token))
 
 
 @router.get("/public/businesses/{id}/logo", response_class=JpegResponse)

@@ -5,8 +5,9 @@ from reportlab.platypus import Flowable, KeepTogether, Spacer
 from slipway.documents.letterhead import Letterhead
 from slipway.documents.pdf import render_pdf
 from slipway.documents.statement import InvoiceNumbers, Statement
+from slipway.documents.statement_flowables import StatusMark
 from slipway.documents.statement_rows import describe_balance, list_ledger_rows
-from slipway.documents.statement_sections import StatementSections, StatusMark
+from slipway.documents.statement_sections import StatementSections
 
 SECTION_GAP = 22
 TOTALS_GAP = 10

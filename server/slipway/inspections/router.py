@@ -10,7 +10,7 @@ from slipway.bookings.responses import BookingDetail, BookingSummary
 from slipway.bookings.summaries import list_summaries
 from slipway.core.idempotency import Idempotency
 from slipway.core.parameters import RecordId
-from slipway.inspections import check_in, check_out
+from slipway.inspections import check_in, check_out, reviews, swaps
 from slipway.inspections.schemas import (
     ChargeDecision,
     InspectionCreate,
@@ -37,7 +37,7 @@ async def swap_booking_line(
     context: StaffContext, idempotency: Idempotency, line_id: RecordId, body: LineSwapCreate
 ) -> BookingDetail:
     return await write_booking_once(
-        context, idempotency, body, lambda: check_in.swap_line(context, line_id, body)
+        context, idempotency, body, lambda: swaps.swap_line(context, line_id, body)
     )
 
 
@@ -59,5 +59,5 @@ async def list_flagged_bookings(context: StaffContext) -> list[BookingSummary]:
 async def resolve_booking_review(
     context: OwnerContext, booking_id: RecordId, body: ReviewResolution
 ) -> BookingDetail:
-    await check_in.resolve_review(context, booking_id, body.notes)
+    await reviews.resolve_review(context, booking_id, body.notes)
     return await read_booking_detail(context, booking_id)

@@ -79,8 +79,8 @@ class BookingEmailWriter:
         )
 
     def write_cancellation(self) -> EmailContent:
-        craft_names = ", ".join(line.fleet_item_name for line in self.booking.lines)
-        paragraphs = [self._write_greeting(), f"Your booking of {craft_names} is cancelled."]
+        fleet_item_names = ", ".join(line.fleet_item_name for line in self.booking.lines)
+        paragraphs = [self._write_greeting(), f"Your booking of {fleet_item_names} is cancelled."]
         balance = self.statement.balance
         amount_text = self.formatter.format_money(abs(balance))
         if balance > 0:

@@ -11,6 +11,7 @@ from sqlalchemy import ColumnElement, Row, Select, bindparam, exists, func, sele
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
+from slipway.bookings.cancellation import NO_SHOW_DELAY
 from slipway.bookings.models import CANCELLED_STATUSES, OPEN_STATUSES, Booking, BookingLine
 from slipway.bookings.summaries import CUSTOMER_NAME, list_range_summaries
 from slipway.business.models import Business
@@ -24,7 +25,6 @@ from slipway.notifications import wording
 from slipway.notifications.models import EventKind, NotificationEvent
 from slipway.notifications.publishing import record_event
 
-NO_SHOW_DELAY = timedelta(minutes=60)
 NO_SHOW_CATCH_UP_PERIOD = timedelta(days=7)
 SUMMARY_TIME = time(7)
 

@@ -17,7 +17,7 @@ from slipway.payments.refunds import settle_refund
 
 logger = logging.getLogger(__name__)
 
-# Younger rows may still be in the hands of the request that created them.
+# A younger row may still be settled by the request that created it.
 MIN_PENDING_AGE = timedelta(seconds=20)
 
 

@@ -1,4 +1,4 @@
-"""Refunds. One of a gateway charge is committed as pending first, like the charge itself."""
+"""Refunds. A refund of a gateway charge is committed as pending first, like the charge."""
 
 from uuid import UUID
 

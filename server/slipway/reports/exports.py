@@ -41,13 +41,19 @@ FLEET_ITEM_NAMES = (
 )
 SELECT_BOOKINGS = (
     select(
-        *(
-            getattr(Booking, name)
-            for name in (
-                *("number", "status", "source", "starts_at", "ends_at", "rider_count", "notes"),
-                *("subtotal", "delivery_fee", "tax", "total", "paid_amount", "balance"),
-            )
-        ),
+        col(Booking.number),
+        col(Booking.status),
+        col(Booking.source),
+        col(Booking.starts_at),
+        col(Booking.ends_at),
+        col(Booking.rider_count),
+        col(Booking.notes),
+        col(Booking.subtotal),
+        col(Booking.delivery_fee),
+        col(Booking.tax),
+        col(Booking.total),
+        col(Booking.paid_amount),
+        col(Booking.balance),
         CUSTOMER_NAME.label("customer_name"),
         func.coalesce(Booking.contact_phone, Customer.phone).label("phone"),
         func.coalesce(Booking.contact_email, Customer.email).label("email"),
@@ -61,7 +67,13 @@ SELECT_BOOKINGS = (
     .order_by(col(Booking.starts_at), col(Booking.number))
 )
 SELECT_CUSTOMERS = (
-    select(*(getattr(Customer, name) for name in ("name", "phone", "email", "notes", "created_at")))
+    select(
+        col(Customer.name),
+        col(Customer.phone),
+        col(Customer.email),
+        col(Customer.notes),
+        col(Customer.created_at),
+    )
     .where(match_tenant(Customer))
     .order_by(col(Customer.name))
 )

@@ -8,9 +8,10 @@ from sqlmodel import col
 
 from slipway.bookings.blocks import OCCUPIED_FROM, OCCUPIED_UNTIL, match_occupied_range
 from slipway.bookings.models import Booking, BookingLine
+from slipway.business.hours import get_opening_range
 from slipway.business.models import Business
 from slipway.core.context import BusinessContext, match_tenant
-from slipway.core.dates import convert_to_utc, count_minutes, get_date_bounds
+from slipway.core.dates import count_minutes, get_date_bounds
 from slipway.core.money import round_money
 from slipway.core.queries import build_time_range, inline_text
 from slipway.fleet.models import FleetItem
@@ -53,7 +54,7 @@ SELECT_USAGE = (
     )
     .outerjoin(USAGE, USAGE.c.fleet_item_id == FleetItem.id)
     .where(
-        col(FleetItem.business_id) == bindparam("tenant_id"),
+        match_tenant(FleetItem, include_deleted=True),
         IS_IN_FLEET | USAGE.c.fleet_item_id.is_not(None),
     )
     .order_by(USAGE.c.revenue_amount.desc().nulls_last(), col(FleetItem.name))
@@ -67,14 +68,14 @@ async def summarize_fleet_usage(
     starts_at, ends_at = get_date_bounds(start_date, end_date, business.time_zone)
     # Days that are still to come would dilute the utilization of a period in progress.
     last_date = context.today if start_date <= context.today <= end_date else end_date
-    open_intervals = list_open_intervals(business, start_date, last_date)
-    open_minutes = sum(count_minutes(*interval) for interval in open_intervals)
+    opening_ranges = list_opening_ranges(business, start_date, last_date)
+    open_minutes = sum(count_minutes(*bounds) for bounds in opening_ranges)
     rows = await context.execute(
         SELECT_USAGE,
         starts_at=starts_at,
         ends_at=ends_at,
         now=context.now,
-        open_ranges=[Range(*interval) for interval in open_intervals],
+        open_ranges=[Range(*bounds) for bounds in opening_ranges],
     )
     fleet_items = []
     for row in rows:
@@ -99,18 +100,12 @@ async def summarize_fleet_usage(
     )
 
 
-def list_open_intervals(
+def list_opening_ranges(
     business: Business, start_date: date, end_date: date
 ) -> list[tuple[datetime, datetime]]:
-    intervals = []
-    for day in list_dates(start_date, end_date):
-        hours = business.weekly_hours[day.weekday()]
-        opens_at = convert_to_utc(day, hours.opens_at, business.time_zone)
-        closes_at = convert_to_utc(day, hours.closes_at, business.time_zone)
-        # Hours that lie in a daylight-saving gap can come out reversed.
-        if hours.is_open and day not in business.closed_dates and opens_at < closes_at:
-            intervals.append((opens_at, closes_at))
-    return intervals
+    ranges = [get_opening_range(business, day) for day in list_dates(start_date, end_date)]
+    # Hours that lie in a daylight-saving gap can come out reversed.
+    return [bounds for bounds in ranges if bounds and bounds[0] < bounds[1]]
 
 
 def calculate_percentage(part: int, whole: int) -> float:

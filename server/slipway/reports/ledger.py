@@ -127,18 +127,22 @@ async def summarize_ledger(
     rows = [row for row in map(Subtotal._make, result.all()) if method in (None, row.method)]
     rows_by_bucket = group_rows(rows, lambda row: row.bucket_number)
     by_method = [
-        MethodTotals(method=key, **add_rows(group, currency))
+        MethodTotals(method=key, **calculate_totals(group, currency))
         for key, group in group_rows(rows, lambda row: row.method).items()
     ]
     by_staff = [
-        StaffTotals(staff_id=key, staff_name=group[0].staff_name, **add_rows(group, currency))
+        StaffTotals(
+            staff_id=key, staff_name=group[0].staff_name, **calculate_totals(group, currency)
+        )
         for key, group in group_rows(rows, lambda row: row.staff_id).items()
     ]
     return LedgerSummary(
-        totals=LedgerTotals(**add_rows(rows, currency)),
+        totals=LedgerTotals(**calculate_totals(rows, currency)),
         bucket_unit=bucket_unit,
         buckets=[
-            LedgerBucket(starts_at=bucket_start, **add_rows(rows_by_bucket[number], currency))
+            LedgerBucket(
+                starts_at=bucket_start, **calculate_totals(rows_by_bucket[number], currency)
+            )
             for number, bucket_start in enumerate(bucket_starts, start=1)
         ],
         by_method=sorted(by_method, key=lambda item: (-item.received_amount, item.method)),
@@ -176,7 +180,7 @@ def group_rows(
     return groups
 
 
-def add_rows(rows: Sequence[Subtotal], currency: str) -> dict[str, Any]:
+def calculate_totals(rows: Sequence[Subtotal], currency: str) -> dict[str, Any]:
     """Return the fields of `LedgerTotals` for rows of `SELECT_SUBTOTALS`."""
     amounts = dict.fromkeys(("payment", "refund"), round_money(Decimal(0), currency))
     counts = dict.fromkeys(amounts, 0)

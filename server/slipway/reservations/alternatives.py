@@ -1,92 +1,26 @@
 """One-step fixes for a booking that conflicts: other fleet items, or another start."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 
-from slipway.bookings.availability import Overlap, Slot
 from slipway.bookings.blocks import load_blocks
 from slipway.bookings.line_planning import PlannedLine
 from slipway.bookings.models import Booking
 from slipway.bookings.planning import plan_booking
 from slipway.bookings.pricing import calculate_line_price
 from slipway.bookings.requests import QuoteRequest
-from slipway.business.models import Business
+from slipway.business.hours import is_open_at
 from slipway.core.context import BusinessContext
-from slipway.core.dates import get_local_date, truncate_to_minute
 from slipway.fleet.ordering import get_fleet_sort_key
-from slipway.reservations.fleet_availability import (
-    BlockIndex,
-    OfferedItem,
-    is_overdue,
-    list_offered_items,
-)
+from slipway.reservations.block_index import BlockIndex
+from slipway.reservations.offered_items import OfferedItem, list_offered_items
 from slipway.reservations.schemas import BookingAlternatives, Replacement
-from slipway.widget.slots import get_opening_range
-
-MAX_EARLIER_SHIFT = timedelta(hours=12)
-MAX_LATER_SHIFT = timedelta(days=7)
-
-
-def find_shifted_overlaps(
-    slots: Sequence[Slot], index: BlockIndex, shift: timedelta
-) -> list[Overlap]:
-    return [
-        (slot, block)
-        for slot in slots
-        for block in index.find_overlaps(
-            slot.fleet_item.id, slot.starts_at + shift, slot.ends_at + shift
-        )
-    ]
-
-
-def is_open_at(business: Business, starts_at: datetime) -> bool:
-    opening_range = get_opening_range(business, get_local_date(starts_at, business.time_zone))
-    return opening_range is not None and opening_range[0] <= starts_at < opening_range[1]
-
-
-def find_next_open_time(business: Business, earliest_start: datetime) -> datetime | None:
-    first_date = get_local_date(earliest_start, business.time_zone)
-    for day_offset in range(MAX_LATER_SHIFT.days + 1):
-        opening_range = get_opening_range(business, first_date + timedelta(days=day_offset))
-        if opening_range and earliest_start < opening_range[1]:
-            return max(earliest_start, opening_range[0])
-    return None
-
-
-def find_later_shift(
-    context: BusinessContext, slots: Sequence[Slot], index: BlockIndex, within_hours: bool
-) -> timedelta | None:
-    starts_at = slots[0].starts_at
-    shift = timedelta(0)
-    while overlaps := find_shifted_overlaps(slots, index, shift):
-        if any(is_overdue(block, context.now) for _, block in overlaps):
-            return None
-        shift = max(block.ends_at + block.buffer - slot.starts_at for slot, block in overlaps)
-        if within_hours:
-            open_time = find_next_open_time(context.business, starts_at + shift)
-            if open_time is None:
-                return None
-            shift = open_time - starts_at
-        if shift > MAX_LATER_SHIFT:
-            return None
-    return shift
-
-
-def find_earlier_shift(
-    context: BusinessContext, slots: Sequence[Slot], index: BlockIndex, within_hours: bool
-) -> timedelta | None:
-    """The result is negative, and never moves a slot into the past."""
-    starts_at = min(slot.starts_at for slot in slots)
-    min_shift = max(-MAX_EARLIER_SHIFT, truncate_to_minute(context.now) - starts_at)
-    shift = timedelta(0)
-    while overlaps := find_shifted_overlaps(slots, index, shift):
-        shift = min(
-            truncate_to_minute(block.starts_at) - block.buffer - slot.ends_at
-            for slot, block in overlaps
-        )
-        if shift < min_shift:
-            return None
-    return None if within_hours and not is_open_at(context.business, starts_at + shift) else shift
+from slipway.reservations.start_shifts import (
+    MAX_EARLIER_SHIFT,
+    MAX_LATER_SHIFT,
+    find_earlier_shift,
+    find_later_shift,
+)
 
 
 def find_start_times(
@@ -139,7 +73,9 @@ def find_replacements(
     for line_index, line in enumerate(lines):
         if has_gone_out(line) or not line.is_moved:
             continue
-        if is_bookable(line) and not find_shifted_overlaps([line], index, timedelta(0)):
+        if is_bookable(line) and not index.find_overlaps(
+            line.fleet_item.id, line.starts_at, line.ends_at
+        ):
             continue
         unused_items = [item for item in items if item.id not in used_ids]
         if item := find_replacement(line, unused_items, index, currency):

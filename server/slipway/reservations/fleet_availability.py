@@ -1,74 +1,20 @@
 """What each fleet item costs and when it is free, for one start and duration."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from datetime import datetime, timedelta
-from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlmodel import col
-
 from slipway.bookings.blocks import load_blocks
-from slipway.bookings.occupancy import Block, find_next_free_start, find_overlapping_blocks
+from slipway.bookings.occupancy import Block, find_next_free_start
 from slipway.bookings.pricing import calculate_line_price
-from slipway.core.context import BusinessContext, match_tenant
-from slipway.core.dates import truncate_to_minute
-from slipway.fleet.models import FleetItem, FleetItemStatus, FleetItemType, PricePreset
+from slipway.core.context import BusinessContext
+from slipway.reservations.block_index import BlockIndex, is_overdue
+from slipway.reservations.offered_items import list_offered_items
 from slipway.reservations.schemas import FleetItemAvailability, FleetItemAvailabilityStatus
 
 # The whole fleet is read for the near horizon; the far one only for items still busy after it.
 NEAR_HORIZON = timedelta(hours=12)
 FAR_HORIZON = timedelta(days=60)
-
-SELECT_OFFERED_ITEMS = select(
-    col(FleetItem.id),
-    col(FleetItem.name),
-    col(FleetItem.type),
-    col(FleetItem.status),
-    col(FleetItem.capacity),
-    col(FleetItem.hourly_price),
-    col(FleetItem.presets),
-).where(match_tenant(FleetItem), col(FleetItem.status) != "retired")
-
-
-@dataclass(frozen=True)
-class OfferedItem:
-    id: UUID
-    name: str
-    type: FleetItemType
-    status: FleetItemStatus
-    capacity: int
-    hourly_price: Decimal
-    presets: list[PricePreset]
-
-
-class BlockIndex:
-    """Groups blocks by fleet item, so that checking a whole fleet takes linear time."""
-
-    def __init__(self, blocks: Iterable[Block]) -> None:
-        self.blocks_by_id: dict[UUID | None, list[Block]] = defaultdict(list)
-        for block in blocks:
-            self.blocks_by_id[block.fleet_item_id].append(block)
-
-    def get_blocks(self, fleet_item_id: UUID) -> list[Block]:
-        return self.blocks_by_id[fleet_item_id] + self.blocks_by_id[None]
-
-    def find_overlaps(
-        self, fleet_item_id: UUID, starts_at: datetime, ends_at: datetime
-    ) -> list[Block]:
-        blocks = self.get_blocks(fleet_item_id)
-        return find_overlapping_blocks(blocks, fleet_item_id, starts_at, ends_at)
-
-
-async def list_offered_items(context: BusinessContext) -> list[OfferedItem]:
-    return [OfferedItem(*row) for row in await context.execute(SELECT_OFFERED_ITEMS)]
-
-
-def is_overdue(block: Block, now: datetime) -> bool:
-    """An overdue line's block grows with `now`, so its end predicts nothing."""
-    return block.line_state == "out" and block.ends_at <= truncate_to_minute(now)
 
 
 def classify_overlaps(overlaps: Sequence[Block], now: datetime) -> FleetItemAvailabilityStatus:

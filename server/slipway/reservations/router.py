@@ -14,9 +14,8 @@ from slipway.fleet.models import DurationMinutes
 from slipway.reservations import alternatives, fleet_availability
 from slipway.reservations import search as booking_search
 from slipway.reservations.schemas import BookingAlternatives, FleetItemAvailability, ZoneMatch
-from slipway.zones.models import DeliveryZone
-from slipway.zones.postcodes import index_zones_by_postcode, normalize_postcode
 from slipway.zones.schemas import Postcode
+from slipway.zones.service import find_zone_by_postcode
 
 router = APIRouter(tags=["reservations"])
 
@@ -52,7 +51,5 @@ async def search_bookings(context: StaffContext, search: SearchText) -> list[Boo
 
 @router.get("/delivery-zones/match")
 async def match_delivery_zone(context: StaffContext, postcode: Postcode) -> ZoneMatch:
-    country = context.business.country
-    zones = index_zones_by_postcode(await context.list_records(DeliveryZone), country)
-    zone = zones.get(normalize_postcode(postcode, country))
+    zone = await find_zone_by_postcode(context, postcode)
     return ZoneMatch(zone_id=zone.id if zone else None)

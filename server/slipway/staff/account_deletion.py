@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from secrets import token_urlsafe
 
 from sqlalchemy import func, select, update
 from sqlmodel import col
@@ -7,6 +6,7 @@ from sqlmodel import col
 from slipway.accounts.dependencies import Caller
 from slipway.accounts.membership import lock_account_without_business
 from slipway.bookings.models import OPEN_STATUSES, Booking
+from slipway.business.models import generate_widget_key
 from slipway.core.context import BusinessContext, bind_business, match_tenant
 from slipway.core.errors import ConflictError
 from slipway.staff.models import StaffMember
@@ -64,5 +64,5 @@ async def close_business(context: BusinessContext, team: Sequence[StaffMember]) 
     for member in team:
         member.deleted_at = context.now
     context.business.sqlmodel_update(
-        {"widget_key": token_urlsafe(12), "email": None, "phone": None}
+        {"widget_key": generate_widget_key(), "email": None, "phone": None}
     )

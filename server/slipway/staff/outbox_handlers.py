@@ -1,10 +1,10 @@
 from sqlmodel import col
 
-from slipway.adapters.errors import DeliveryRejectedError
 from slipway.core.context import BusinessContext
 from slipway.messages.layout import EmailBrand, EmailContent, build_email
 from slipway.outbox.models import OutboxMessage
 from slipway.outbox.queueing import MessageHandler, MessageObsoleteError
+from slipway.outbox.sms import send_sms
 from slipway.staff.invitations import INVITATION_KIND
 from slipway.staff.models import StaffMember
 
@@ -28,10 +28,8 @@ async def send_invitation(context: BusinessContext, message: OutboxMessage) -> N
     )
 
     if message.channel == "sms":
-        if context.adapters.sms_sender is None:
-            raise DeliveryRejectedError("no SmsSender is configured")
         text = f"{introduction} Open the Slipway app and sign in with this number to accept."
-        await context.adapters.sms_sender.send_sms(message.recipient, text)
+        await send_sms(context, message.recipient, text)
         return
 
     content = EmailContent(

@@ -1,25 +1,15 @@
 from datetime import datetime
-from typing import Self
 from uuid import UUID
 
-from pydantic import model_validator
-
-from slipway.core.schemas import ApiModel, Name, OptionalEmailAddress, OptionalPhoneText
+from slipway.accounts.schemas import EmailOrPhone
+from slipway.core.schemas import ApiModel, Name
 from slipway.outbox.models import MessageStatus
 from slipway.staff.models import StaffRole
 
 
-class StaffInvitationCreate(ApiModel):
+class StaffInvitationCreate(EmailOrPhone):
     name: Name
-    email: OptionalEmailAddress = None
-    phone: OptionalPhoneText = None
     role: StaffRole
-
-    @model_validator(mode="after")
-    def require_one_address(self) -> Self:
-        if (self.email is None) == (self.phone is None):
-            raise ValueError("exactly one of email and phone is required")
-        return self
 
 
 class StaffRoleUpdate(ApiModel):

@@ -5,17 +5,15 @@ from uuid import UUID
 
 from sqlmodel import col
 
+from slipway.business.locks import lock_business
 from slipway.core.context import BusinessContext
 from slipway.core.errors import ConflictError, ForbiddenError
 from slipway.staff.models import StaffMember, StaffRole
 
 
 async def lock_team(context: BusinessContext) -> list[StaffMember]:
-    """Lock and reload the members and invitations, including the caller's own row.
-
-    The business row is locked first, because row locks alone would miss a concurrent insert.
-    """
-    await context.session.refresh(context.business, with_for_update={"key_share": True})
+    """Lock and reload the members and invitations, including the caller's own row."""
+    await lock_business(context)
     team = await context.list_records(StaffMember, order_by=col(StaffMember.id), lock=True)
     if all(member.id != context.staff_id for member in team):
         raise ForbiddenError("business_required", f"staff_id={context.staff_id} was removed")

@@ -1,4 +1,3 @@
-from slipway.adapters.errors import DeliveryRejectedError
 from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext
 from slipway.core.formatting import RegionalFormatter
@@ -6,6 +5,7 @@ from slipway.documents.branding import build_email_brand
 from slipway.messages.layout import Button, DetailRow, EmailContent, build_email
 from slipway.outbox.models import OutboxMessage
 from slipway.outbox.queueing import MessageHandler, MessageObsoleteError
+from slipway.outbox.sms import send_sms
 from slipway.waivers.links import (
     LINK_MESSAGE_KIND,
     build_waiver_url,
@@ -51,10 +51,8 @@ async def send_waiver_link(context: BusinessContext, message: OutboxMessage) -> 
         content = build_link_email(context, booking)
         email = build_email(message.recipient, build_email_brand(context), content)
         await context.adapters.mail_sender.send_email(email)
-    elif sms_sender := context.adapters.sms_sender:
-        await sms_sender.send_sms(message.recipient, build_link_text(context, booking))
     else:
-        raise DeliveryRejectedError("no SmsSender is configured")
+        await send_sms(context, message.recipient, build_link_text(context, booking))
     await mark_waiver_link_sent(context, booking.id)
 
 

@@ -10,6 +10,7 @@ from slipway.core.dependencies import ClientAddress, PublicContext
 from slipway.core.errors import UnauthenticatedError
 from slipway.core.idempotency import Idempotency
 from slipway.core.rate_limits import RateLimit, enforce_rate_limit
+from slipway.documents.responses import create_pdf_response
 from slipway.media.uploads import MAX_UPLOAD_BYTES, MediaResponse, store_upload
 from slipway.pages.responses import create_page_response
 from slipway.waivers.agreement import prepare_agreement
@@ -50,12 +51,9 @@ async def download_waiver_copy(request: Request, context: PublicContext, token: 
     except UnauthenticatedError:
         # The page explains an unknown link to a person, which a JSON error would not.
         return create_page_response(request, "waiver", status_code=404)
-    headers = {
-        "Content-Disposition": f'inline; filename="{pdf_file.file_name}"',
-        "Cache-Control": "private, no-store",
-        "X-Robots-Tag": "noindex",
-    }
-    return Response(pdf_file.content, headers=headers, media_type="application/pdf")
+    response = create_pdf_response(pdf_file)
+    response.headers["X-Robots-Tag"] = "noindex"
+    return response
 
 
 @router.get("/public/waivers/{token}")

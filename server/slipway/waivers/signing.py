@@ -1,4 +1,4 @@
-"""Signs a waiver. The staff device and the web link both end here."""
+"""Signs a waiver. The staff routes and the public routes both call this."""
 
 import asyncio
 from uuid import uuid4

@@ -7,6 +7,7 @@ from pydantic import StringConstraints
 from sqlalchemy import select
 from sqlmodel import col
 
+from slipway.business.locks import lock_business
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.errors import ConflictError
 from slipway.core.queries import get_schema_columns
@@ -68,8 +69,8 @@ async def save_template(
     context.require_owner()
     text = "\n".join(text.strip().splitlines())
     validate_placeholders(text)
-    # The business row's lock serialises the version numbers.
-    await context.session.refresh(context.business, with_for_update={"key_share": True})
+    # Two concurrent saves must not take the same version number.
+    await lock_business(context)
     current = await read_current_template(context)
     if text == current.text:
         return current

@@ -1,4 +1,4 @@
-"""What a customer can do with a pending booking: pay its deposit or give it up."""
+"""What a customer can do with a pending booking: pay its deposit or release it."""
 
 from datetime import timedelta
 

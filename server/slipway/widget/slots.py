@@ -3,22 +3,12 @@
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
 
+from slipway.business.hours import get_opening_range
 from slipway.business.models import Business
-from slipway.core.dates import convert_to_utc, get_local_date
+from slipway.core.dates import get_local_date
 from slipway.core.errors import InvalidFieldError
 
 SLOT_INTERVAL = timedelta(minutes=30)
-
-
-def get_opening_range(business: Business, local_date: date) -> tuple[datetime, datetime] | None:
-    """The UTC opening and closing time of `local_date`, or None if the business is closed."""
-    hours = business.weekly_hours[local_date.weekday()]
-    if not hours.is_open or local_date in business.closed_dates:
-        return None
-    return (
-        convert_to_utc(local_date, hours.opens_at, business.time_zone),
-        convert_to_utc(local_date, hours.closes_at, business.time_zone),
-    )
 
 
 def get_earliest_start(business: Business, now: datetime) -> datetime:

@@ -13,7 +13,7 @@ MAX_OPTION_COUNT = 4
 def replace_booked_items(
     selected_items: Sequence[FleetItem], substitutes: Sequence[FleetItem], free_ids: set[UUID]
 ) -> list[UUID] | None:
-    """Keep the free ones of `selected_items` and replace each other with the first match."""
+    """Keep the free `selected_items` and replace the others with the first of their type."""
     remaining = [item for item in substitutes if item.id in free_ids]
     fleet_item_ids = []
     for selected in selected_items:

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import func
 from sqlmodel import col
 
+from slipway.business.locks import lock_business
 from slipway.core.context import BusinessContext
 from slipway.core.errors import InvalidFieldError
 from slipway.core.money import normalize_amount
@@ -13,6 +14,12 @@ from slipway.zones.schemas import DeliveryZoneCreate, DeliveryZoneUpdate
 
 async def list_zones(context: BusinessContext) -> list[DeliveryZone]:
     return await context.list_records(DeliveryZone, order_by=func.lower(DeliveryZone.name))
+
+
+async def find_zone_by_postcode(context: BusinessContext, postcode: str) -> DeliveryZone | None:
+    country = context.business.country
+    zones = index_zones_by_postcode(await context.list_records(DeliveryZone), country)
+    return zones.get(normalize_postcode(postcode, country))
 
 
 async def create_zone(context: BusinessContext, request: DeliveryZoneCreate) -> DeliveryZone:
@@ -45,7 +52,7 @@ async def normalize_zone(context: BusinessContext, zone: DeliveryZone) -> None:
     zone.postcodes = list(postcodes.values())
 
     # The business's lock keeps two zones from taking one postcode at once.
-    await context.session.refresh(context.business, with_for_update={"key_share": True})
+    await lock_business(context)
     other_zones = await context.list_records(DeliveryZone, col(DeliveryZone.id) != zone.id)
     zones_by_postcode = index_zones_by_postcode(other_zones, country)
     for normalized_postcode, postcode in postcodes.items():

@@ -61,8 +61,7 @@ async def test_outdated_version_is_refused(owner, booking):
 
 
 async def test_edit_keeps_adjustments(owner, booking):
-    body = {"kind": "discount", "amount": "10", "reason": "Regular"}
-    await owner.post_json(f"/bookings/{booking['id']}/adjustments", body)
+    await owner.add_adjustment(booking, "discount", "10")
     assert read_json(await owner.put_booking(booking, durationMinutes=120))["subtotal"] == "90.00"
 
 
@@ -79,7 +78,7 @@ async def test_line_that_is_out_cannot_change_fleet_item(owner, booking, cruiser
 
 
 @pytest.fixture
-async def half_returned(owner, jet_ski, cruiser, clock):
+async def partly_returned_booking(owner, jet_ski, cruiser, clock):
     """A booking whose first line is returned and whose second never went out."""
     booking = await owner.create_booking(jet_ski, cruiser)
     clock.set_time("10:00")
@@ -87,21 +86,23 @@ async def half_returned(owner, jet_ski, cruiser, clock):
     return await owner.check_in(booking)
 
 
-async def test_returned_line_is_never_altered(owner, half_returned):
-    edited = read_json(await owner.put_booking(half_returned, durationMinutes=240))
-    assert edited["lines"] == half_returned["lines"]
+async def test_returned_line_is_never_altered(owner, partly_returned_booking):
+    edited = read_json(await owner.put_booking(partly_returned_booking, durationMinutes=240))
+    assert edited["lines"] == partly_returned_booking["lines"]
 
 
-async def test_dropping_the_last_reserved_line_completes_the_booking(owner, half_returned):
-    body = build_edit(half_returned)
+async def test_dropping_the_last_reserved_line_completes_the_booking(
+    owner, partly_returned_booking
+):
+    body = build_edit(partly_returned_booking)
     body["lines"].pop()
-    edited = read_json(await owner.put(f"/bookings/{half_returned['id']}", json=body))
+    edited = read_json(await owner.put(f"/bookings/{partly_returned_booking['id']}", json=body))
     assert (edited["status"], edited["total"]) == ("completed", "55.00")
 
 
 async def test_history_says_who_changed_what(staff, booking):
     await staff.put_booking(booking, durationMinutes=90)
-    entry = (await staff.get_json(f"/bookings/{booking['id']}/history"))[0]
+    entry = (await staff.list_history(booking))[0]
     changes = [
         (item["field"], item["before"], item["after"]) for item in entry["details"]["changes"]
     ]

@@ -10,7 +10,7 @@ async def list_loads(client, day_count=1, day=TEST_DATE, **params):
     return await client.get_json("/calendar/loads", startDate=day, endDate=end_date, **params)
 
 
-async def list_figures(client, day_count=1, **options):
+async def list_load_values(client, day_count=1, **options):
     loads = await list_loads(client, day_count, **options)
     return [(load["bookingCount"], load["bookedPct"]) for load in loads]
 
@@ -31,27 +31,27 @@ async def test_booking_with_two_lines_counts_once(owner, jet_ski):
     kayak = await owner.create_fleet_item(name="Kayak", type="kayak")
     await owner.create_booking(jet_ski, kayak, minutes=120)
 
-    assert await list_figures(owner, 2) == [(1, 20), (0, 0)]
+    assert await list_load_values(owner, 2) == [(1, 20), (0, 0)]
 
 
 async def test_type_filter_limits_bookings_and_capacity(owner, jet_ski, booking):
     await owner.create_fleet_item(name="Kayak", type="kayak")
 
-    assert await list_figures(owner) == [(1, 5)]
-    assert await list_figures(owner, type="jet_ski") == [(1, 10)]
-    assert await list_figures(owner, type="kayak") == [(0, 0)]
+    assert await list_load_values(owner) == [(1, 5)]
+    assert await list_load_values(owner, type="jet_ski") == [(1, 10)]
+    assert await list_load_values(owner, type="kayak") == [(0, 0)]
 
 
 async def test_multi_day_rental_loads_only_opening_hours(owner, jet_ski):
     await owner.create_booking(jet_ski, start="16:00", minutes=43 * 60)
 
-    assert await list_figures(owner, 4) == [(1, 20), (1, 100), (1, 30), (0, 0)]
+    assert await list_load_values(owner, 4) == [(1, 20), (1, 100), (1, 30), (0, 0)]
 
 
 async def test_rental_that_ends_at_midnight_is_not_on_the_next_day(owner, jet_ski):
     await owner.create_booking(jet_ski, start="23:00")
 
-    assert await list_figures(owner, 2) == [(1, 0), (0, 0)]
+    assert await list_load_values(owner, 2) == [(1, 0), (0, 0)]
 
 
 async def test_line_that_is_out_does_not_load_later_days(owner, booking, clock):
@@ -59,7 +59,7 @@ async def test_line_that_is_out_does_not_load_later_days(owner, booking, clock):
     await owner.check_out(booking)
     clock.set_time("13:00")
 
-    assert await list_figures(owner, 2) == [(1, 30), (0, 0)]
+    assert await list_load_values(owner, 2) == [(1, 30), (0, 0)]
 
 
 async def test_opening_hours_follow_daylight_saving(owner, jet_ski):
@@ -67,13 +67,13 @@ async def test_opening_hours_follow_daylight_saving(owner, jet_ski):
     for day in days:
         await owner.create_booking(jet_ski, startsAt=get_iso_time("07:00", day), minutes=120)
 
-    assert await list_figures(owner, 2, day=days[0]) == [(1, 10), (1, 10)]
+    assert await list_load_values(owner, 2, day=days[0]) == [(1, 10), (1, 10)]
 
 
 async def test_fleet_item_in_maintenance_adds_no_capacity(owner, booking):
     await owner.create_fleet_item(name="Spark 2", status="maintenance")
 
-    assert await list_figures(owner) == [(1, 10)]
+    assert await list_load_values(owner) == [(1, 10)]
 
 
 async def test_overlapping_periods_reduce_capacity_once(owner, jet_ski, booking):
@@ -100,7 +100,7 @@ async def test_closed_date_closes_the_day(owner, jet_ski):
 
 
 async def test_other_business_bookings_are_not_counted(other_owner, booking):
-    assert await list_figures(other_owner) == [(0, 0)]
+    assert await list_load_values(other_owner) == [(0, 0)]
 
 
 async def test_range_above_42_days_is_rejected(owner):

@@ -14,7 +14,7 @@ async def list_lines(client, day=TEST_DATE):
     return (await client.get_json("/calendar/day", date=day))["lines"]
 
 
-async def make_pending(open_context, booking):
+async def mark_booking_pending(open_context, booking):
     async with open_context() as context:
         record = await context.get_record(Booking, UUID(booking["id"]))
         record.status = "pending"
@@ -75,7 +75,7 @@ async def test_cancelled_booking_is_absent(owner, booking):
 
 
 async def test_pending_booking_is_shown_until_it_expires(owner, booking, open_context, clock):
-    await make_pending(open_context, booking)
+    await mark_booking_pending(open_context, booking)
     assert [line["status"] for line in await list_lines(owner)] == ["pending"]
 
     clock.advance(minutes=30)

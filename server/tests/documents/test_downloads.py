@@ -3,13 +3,13 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.documents.pdf_reading import read_pdf
-from tests.documents.shortcuts import (
+from tests.documents.api_support import (
     download_text,
     issue_invoice,
     read_invoice_text,
     read_receipt_text,
 )
+from tests.documents.pdf_reading import read_pdf
 from tests.media.images import build_image, upload_image
 from tests.support.api import CUSTOMER, build_card, read_error
 from tests.support.card_gateway import DECLINED_CARD_NUMBER

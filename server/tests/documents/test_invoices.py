@@ -4,8 +4,7 @@ from uuid import UUID
 import pytest
 
 from slipway.documents import invoices
-from tests.documents.shortcuts import (
-    add_adjustment,
+from tests.documents.api_support import (
     create_delivered_booking,
     download_text,
     get_documents,
@@ -85,7 +84,7 @@ async def test_issued_invoice_shows_todays_payments_and_footer(owner, jet_ski):
 
 async def test_changed_charges_issue_a_replacement_that_names_the_original(owner, booking):
     original = await issue_invoice(owner, booking)
-    await add_adjustment(owner, booking)
+    await owner.add_adjustment(booking)
 
     text = await read_invoice_text(owner, booking)
 
@@ -100,7 +99,7 @@ async def test_changed_charges_issue_a_replacement_that_names_the_original(owner
 
 async def test_documents_announce_the_replacement_before_it_is_issued(owner, booking):
     await issue_invoice(owner, booking)
-    await add_adjustment(owner, booking)
+    await owner.add_adjustment(booking)
 
     documents = await get_documents(owner, booking)
 
@@ -162,6 +161,6 @@ async def test_items_add_up_to_the_booking_total_after_a_line_is_dropped(owner, 
 
 
 async def test_discount_is_a_negative_item_inside_the_subtotal(owner, booking):
-    await add_adjustment(owner, booking, "discount", "15", "Regular")
+    await owner.add_adjustment(booking, "discount", "15", "Regular")
 
     assert "Discount Regular −$15.00 Subtotal $35.00" in await read_invoice_text(owner, booking)

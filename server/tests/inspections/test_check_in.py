@@ -85,21 +85,23 @@ async def test_resolved_booking_leaves_the_flagged_list(owner, out_booking):
 
 
 @pytest.fixture
-async def swapped(owner, out_booking, clock):
+async def swapped_booking(owner, out_booking, clock):
     clock.set_time("10:30")
     replacement = await owner.create_fleet_item(name="Spark 2")
     return read_json(await post_swap(owner, out_booking, replacement))
 
 
-async def test_swap_adds_a_free_line_for_the_remaining_time(swapped):
-    lines = [(line["state"], line["durationMinutes"], line["price"]) for line in swapped["lines"]]
+async def test_swap_adds_a_free_line_for_the_remaining_time(swapped_booking):
+    lines = [
+        (line["state"], line["durationMinutes"], line["price"]) for line in swapped_booking["lines"]
+    ]
     assert lines == [("returned", 60, "50.00"), ("reserved", 30, "0.00")]
 
 
-async def test_extending_a_swapped_line_charges_only_the_extra_time(owner, swapped):
-    body = build_edit(swapped)
+async def test_extending_a_swapped_line_charges_only_the_extra_time(owner, swapped_booking):
+    body = build_edit(swapped_booking)
     body["lines"][1]["durationMinutes"] = 90
-    extended = read_json(await owner.put(f"/bookings/{swapped['id']}", json=body))
+    extended = read_json(await owner.put(f"/bookings/{swapped_booking['id']}", json=body))
     assert extended["subtotal"] == "100.00"
 
 

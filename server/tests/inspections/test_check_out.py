@@ -25,7 +25,7 @@ def set_signed_count(open_context):
 
 
 async def list_history_kinds(client, booking):
-    return [entry["kind"] for entry in await client.get_json(f"/bookings/{booking['id']}/history")]
+    return [entry["kind"] for entry in await client.list_history(booking)]
 
 
 async def test_check_out_is_blocked_until_every_rider_has_signed(staff, jet_ski, set_signed_count):

@@ -7,8 +7,8 @@ from slipway.bookings.models import Booking
 from slipway.messages import staff_emails
 from slipway.messages.booking_emails import enqueue_booking_email
 from slipway.waivers.links import build_waiver_url
-from tests.documents.shortcuts import get_documents
-from tests.messages.shortcuts import list_statuses, post_email, queue_email
+from tests.documents.api_support import get_documents
+from tests.messages.api_support import list_statuses, post_email, queue_email
 from tests.support.api import CUSTOMER, build_edit, read_error, read_json
 from tests.support.clock import get_iso_time
 

@@ -6,9 +6,9 @@ import pytest
 
 from slipway.core.runtime import Runtime
 from slipway.jobs import OUTBOX_JOBS
+from tests.documents.api_support import create_delivered_booking
 from tests.documents.pdf_reading import extract_pdf_text
-from tests.documents.shortcuts import create_delivered_booking
-from tests.messages.shortcuts import list_statuses, queue_email
+from tests.messages.api_support import list_statuses, queue_email
 from tests.messages.smtp_server import run_smtp_server
 from tests.support.api import read_error, read_json
 

@@ -23,7 +23,7 @@ class ScriptedHandler:
 
 
 @pytest.fixture
-async def dispatch(open_context, runtime):
+async def dispatch_message(open_context, runtime):
     """Queues one message; each call runs the dispatcher and returns the message's status."""
     async with open_context() as context:
         message = enqueue_message(context, "email", "test", "elena@example.com")
@@ -36,18 +36,18 @@ async def dispatch(open_context, runtime):
     return run
 
 
-async def test_concurrent_dispatchers_deliver_once(dispatch):
+async def test_concurrent_dispatchers_deliver_once(dispatch_message):
     handler = ScriptedHandler()
-    await asyncio.gather(*(dispatch(handler) for _ in range(3)))
+    await asyncio.gather(*(dispatch_message(handler) for _ in range(3)))
     assert handler.delivery_count == 1
 
 
-async def test_failure_is_retried_after_a_doubling_delay(dispatch, clock):
+async def test_failure_is_retried_after_a_doubling_delay(dispatch_message, clock):
     handler = ScriptedHandler(OSError(), OSError())
     statuses = []
     for seconds in (0, 5, 9, 1):
         clock.advance(seconds=seconds)
-        statuses.append(await dispatch(handler))
+        statuses.append(await dispatch_message(handler))
     assert statuses == ["pending", "pending", "pending", "sent"]
 
 
@@ -55,21 +55,21 @@ async def test_failure_is_retried_after_a_doubling_delay(dispatch, clock):
     ("error", "expected_status"),
     [(DeliveryRejectedError(), "failed"), (MessageObsoleteError(), "cancelled")],
 )
-async def test_permanent_error_ends_the_retries(dispatch, error, expected_status):
-    assert await dispatch(ScriptedHandler(error)) == expected_status
+async def test_permanent_error_ends_the_retries(dispatch_message, error, expected_status):
+    assert await dispatch_message(ScriptedHandler(error)) == expected_status
 
 
-async def test_message_fails_after_a_week_of_retries(dispatch, clock):
+async def test_message_fails_after_a_week_of_retries(dispatch_message, clock):
     clock.advance(days=8)
-    assert await dispatch(ScriptedHandler(OSError())) == "failed"
+    assert await dispatch_message(ScriptedHandler(OSError())) == "failed"
 
 
-async def test_sender_that_never_answers_is_retried(dispatch, clock, monkeypatch):
+async def test_sender_that_never_answers_is_retried(dispatch_message, clock, monkeypatch):
     async def wait_forever(context, message):
         await asyncio.Event().wait()
 
     with monkeypatch.context() as patch:
         patch.setattr("slipway.outbox.dispatcher.DELIVERY_TIMEOUT_SECONDS", 0)
-        assert await dispatch(wait_forever) == "pending"
+        assert await dispatch_message(wait_forever) == "pending"
     clock.advance(seconds=5)
-    assert await dispatch(ScriptedHandler()) == "sent"
+    assert await dispatch_message(ScriptedHandler()) == "sent"

@@ -6,11 +6,11 @@ from slipway.staff.models import StaffMember
 from tests.support.api import read_error, read_json
 
 
-def demote(client, staff_id):
+def demote_member(client, staff_id):
     return client.patch(f"/staff/{staff_id}", json={"role": "staff"})
 
 
-def remove(client, staff_id):
+def remove_member(client, staff_id):
     return client.delete(f"/staff/{staff_id}")
 
 
@@ -23,14 +23,14 @@ async def test_promotion_applies_on_the_next_request(second_owner):
 
 
 async def test_removal_ends_access_on_the_next_request(owner, staff):
-    await remove(owner, staff.staff_id)
+    await remove_member(owner, staff.staff_id)
 
     assert read_error(await staff.get("/fleet-items")) == (403, "business_required")
 
 
 async def test_removed_member_can_be_invited_again(owner, staff, post_invitation):
     email = (await staff.get_json("/auth/session"))["account"]["email"]
-    await remove(owner, staff.staff_id)
+    await remove_member(owner, staff.staff_id)
 
     invitation = read_json(await post_invitation(email=email))
     session = await staff.post_json(f"/invitations/{invitation['id']}/accept")
@@ -38,19 +38,19 @@ async def test_removed_member_can_be_invited_again(owner, staff, post_invitation
     assert session["business"]["id"] == owner.business["id"]
 
 
-@pytest.mark.parametrize("change", [demote, remove, delete_own_account])
+@pytest.mark.parametrize("change", [demote_member, remove_member, delete_own_account])
 async def test_last_owner_stays_despite_an_invited_owner(owner, staff, post_invitation, change):
     read_json(await post_invitation(role="owner"))
 
     assert read_error(await change(owner, owner.staff_id)) == (409, "last_owner")
 
 
-@pytest.mark.parametrize("change", [demote, remove, delete_own_account])
-async def test_owner_can_step_down_when_another_remains(owner, second_owner, change):
+@pytest.mark.parametrize("change", [demote_member, remove_member, delete_own_account])
+async def test_owner_can_be_demoted_or_removed_when_another_remains(owner, second_owner, change):
     assert (await change(owner, owner.staff_id)).is_success
 
 
-@pytest.mark.parametrize("change", [demote, remove, delete_own_account])
+@pytest.mark.parametrize("change", [demote_member, remove_member, delete_own_account])
 @pytest.mark.parametrize("is_mutual", [False, True])
 async def test_concurrent_changes_leave_one_owner(
     owner, second_owner, open_context, change, is_mutual

@@ -1,4 +1,4 @@
-"""An API client for one signed-in person, with shortcuts for common set-up."""
+"""An API client for one signed-in person, with methods for common set-up."""
 
 import re
 from uuid import uuid4
@@ -124,6 +124,13 @@ class ApiClient(httpx.AsyncClient):
     async def record_payment(self, booking, amount, method="cash", **overrides):
         body = {"amount": amount, "method": method, **overrides}
         return await self.post_json(f"/bookings/{booking['id']}/payments", body)
+
+    async def add_adjustment(self, booking, kind="fuel", amount="10", reason="Half a tank"):
+        body = {"kind": kind, "amount": amount, "reason": reason}
+        return await self.post_json(f"/bookings/{booking['id']}/adjustments", body)
+
+    async def list_history(self, booking):
+        return await self.get_json(f"/bookings/{booking['id']}/history")
 
     async def post_inspection(self, booking, phase, line_index=0, **overrides):
         body = {"phase": phase, "fuelPct": 100, "vestCount": 2, **overrides}

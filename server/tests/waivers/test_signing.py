@@ -50,7 +50,7 @@ async def test_waiver_signed_by_link_names_no_staff_member(link, owner, booking)
 
 async def test_signing_is_logged_and_published(link, owner, booking, open_context):
     await link.sign()
-    entry = (await owner.get_json(f"/bookings/{booking['id']}/history"))[0]
+    entry = (await owner.list_history(booking))[0]
     assert (entry["kind"], entry["details"]["subjectName"]) == ("waiver_signed", "Elena Sousa")
     async with open_context() as context:
         events = await context.list_records(NotificationEvent)
@@ -158,6 +158,6 @@ async def test_voiding_twice_is_logged_once(owner, booking):
     waiver = await sign_waiver(owner, booking)
     for reason in ("Wrong ID", "Second tap"):
         await owner.post_json(f"/waivers/{waiver['id']}/void", {"reason": reason})
-    history = await owner.get_json(f"/bookings/{booking['id']}/history")
+    history = await owner.list_history(booking)
     reasons = [entry["details"]["reason"] for entry in history if entry["kind"] == "waiver_voided"]
     assert reasons == ["Wrong ID"]

@@ -170,6 +170,6 @@ def finish_changes(turn: Turn, summary: str, unchanged_reason: str) -> ToolResul
     if not changes:
         raise ToolRefusedError(unchanged_reason)
     turn.proposal.fleet_item_changes = changes
-    if any(item.before.status == "active" != item.after.status for item in changes):
+    if any(item.before.status == "active" and item.after.status != "active" for item in changes):
         summary += " Existing bookings stay in place, so check Calendar for any to move."
     return ToolResult(summary, [change.after.name for change in changes])

@@ -24,11 +24,6 @@ async def read_receipt_text(client, booking):
     return await download_text(client, link)
 
 
-async def add_adjustment(client, booking, kind="fuel", amount="10", reason="Half a tank"):
-    body = {"kind": kind, "amount": amount, "reason": reason}
-    return await client.post_json(f"/bookings/{booking['id']}/adjustments", body)
-
-
 async def create_delivered_booking(owner, jet_ski):
     """Two hours at 50.00 with a 20.00 drop-off and 10% tax: 132.00."""
     zone = await owner.create_zone()
