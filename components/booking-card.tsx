@@ -19,6 +19,7 @@ import {
 } from "@/lib/booking-text";
 import type { Formatters } from "@/lib/formatters";
 import { getAmountSign, negateAmount } from "@/lib/money";
+import { joinDetails } from "@/lib/text";
 
 import { Badge, Card, Column, CraftTile, Divider, Icon, Row, Text, type IconName } from "./ui";
 
@@ -74,13 +75,11 @@ export const BookingCard = memo(function BookingCard({
   const balance = describeBalance(booking, formatters);
   const isSigned = booking.signedWaiverCount >= booking.riderCount;
   const signedCount = `${Math.min(booking.signedWaiverCount, booking.riderCount)} of ${booking.riderCount}`;
-  const subtitle = [
+  const subtitle = joinDetails(
     showDate && `#${booking.number}`,
     formatFleetItemNames(booking.lines),
     booking.deliveryKind && DELIVERY_KIND_LABELS[booking.deliveryKind],
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 
   const notices: Notice[] = [];
   const awaitedLines = findLinesAwaitingReturn(booking.lines, now);

@@ -8,7 +8,7 @@ async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole("button", { name: "Send" }).click();
 }
 
-test("acceptance check 10: assistant proposals need Apply", async ({ page, business, openApp }) => {
+test("assistant proposals need Apply", async ({ page, business, openApp }) => {
   const listFleetItems = () => unwrapResponse(business.api.GET("/fleet-items"));
   await openApp();
   await page.getByRole("tab", { name: "Fleet" }).click();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { unwrapResponse } from "./support/api";
-import { chooseStart, getButton, getFleetTile, saveBooking } from "./support/booking-form";
+import { getButton } from "./support/app";
+import { chooseStart, getFleetTile, saveBooking } from "./support/booking-form";
 import type { TestBusiness } from "./support/business";
 import { expect, test } from "./support/fixtures";
 import { confirmDialog } from "./support/stand-ins";
@@ -78,12 +78,7 @@ test("cancels with a fee and leaves the rest of the payment as credit", async ({
   openApp,
 }) => {
   const booking = await createTomorrowBooking(business);
-  await unwrapResponse(
-    business.api.POST("/bookings/{id}/payments", {
-      params: { path: { id: booking.id } },
-      body: { amount: "55", method: "cash" },
-    }),
-  );
+  await business.recordPayment(booking.id, "55");
   await openApp();
   await openBySearch(page, "elena");
 

@@ -1,10 +1,10 @@
 import { addDays } from "@/lib/time";
 
 import { readServerTime, unwrapResponse } from "./support/api";
+import { getButton } from "./support/app";
 import {
   chooseStart,
   enterNewCustomer,
-  getButton,
   getFleetTile,
   openBookingForm,
   saveBooking,

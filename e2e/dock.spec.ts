@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { unwrapResponse } from "./support/api";
-import { getButton, getFleetTile, openBookingForm, saveBooking } from "./support/booking-form";
+import { getButton } from "./support/app";
+import { getFleetTile, openBookingForm, saveBooking } from "./support/booking-form";
 import type { TestBusiness } from "./support/business";
 import { expect, test } from "./support/fixtures";
 import { confirmDialog } from "./support/stand-ins";

@@ -1,17 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { createUniqueEmail, readOutbox } from "./support/api";
+import { getButton } from "./support/app";
 import type { TestBusiness } from "./support/business";
 import { expect, test } from "./support/fixtures";
 import { getDeviceCalls } from "./support/stand-ins";
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 async function openInvoice(page: Page) {
-  await pressButton(page, /Elena Sousa/);
-  await pressButton(page, "Invoice");
+  await getButton(page, /Elena Sousa/).click();
+  await getButton(page, "Invoice").click();
 }
 
 async function createBooking(business: TestBusiness, email: string | null) {
@@ -38,7 +35,7 @@ test("opens the invoice by a link that needs no session", async ({
   await openApp();
   await openInvoice(page);
 
-  await pressButton(page, "Print PDF");
+  await getButton(page, "Print PDF").click();
 
   await expect(page.getByTestId("document-preview")).toContainText("INV-000001");
   const [call] = await getDeviceCalls(page);
@@ -51,12 +48,12 @@ test("corrects a rejected address, resends and saves it", async ({ page, busines
   const booking = await createBooking(business, "elena@rejected.example.com");
   await openApp();
   await openInvoice(page);
-  await pressButton(page, "Email invoice");
-  await pressButton(page, "Send invoice");
+  await getButton(page, "Email invoice").click();
+  await getButton(page, "Send invoice").click();
 
-  await pressButton(page, "Fix address and resend");
+  await getButton(page, "Fix address and resend").click();
   await page.getByLabel("Email address").fill(email);
-  await pressButton(page, "Resend invoice");
+  await getButton(page, "Resend invoice").click();
 
   await expectEmail(email, "Invoice INV-000001 from Harbor Watersports");
   await expect(page.getByText("Sent", { exact: true }).filter({ visible: true })).toBeVisible();
@@ -71,15 +68,15 @@ test("tells a customer without an address about a cancellation", async ({
   const email = createUniqueEmail("elena");
   await createBooking(business, null);
   await openApp();
-  await pressButton(page, /Elena Sousa/);
-  await pressButton(page, /More actions/);
-  await pressButton(page, /^Cancel booking/);
+  await getButton(page, /Elena Sousa/).click();
+  await getButton(page, /More actions/).click();
+  await getButton(page, /^Cancel booking/).click();
   await page.getByRole("button", { name: "Keep booking" }).waitFor();
   await page.getByRole("button", { name: "Cancel booking" }).last().click();
 
-  await pressButton(page, "Tell the customer");
+  await getButton(page, "Tell the customer").click();
   await page.getByLabel("Email address").fill(email);
-  await pressButton(page, "Send cancellation");
+  await getButton(page, "Send cancellation").click();
 
   await expectEmail(email, "Booking #1001 with Harbor Watersports is cancelled");
 });
@@ -92,14 +89,14 @@ test("puts saved business details and a logo on the invoice", async ({
   await createBooking(business, null);
   await openApp();
   await openInvoice(page);
-  await pressButton(page, "Add business details");
+  await getButton(page, "Add business details").click();
   const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Add logo");
+  await getButton(page, "Add logo").click();
   await (await fileChooser).setFiles("assets/images/icon.png");
   await page.getByRole("button", { name: "Change logo" }).waitFor();
   await page.getByLabel("Address", { exact: true }).fill("12 Marina Way");
 
-  await pressButton(page, "Save details");
+  await getButton(page, "Save details").click();
 
   await page.getByText("Business details saved").waitFor();
   const preview = page.getByTestId("document-preview").filter({ hasText: "Elena Sousa" });

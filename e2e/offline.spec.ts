@@ -68,7 +68,7 @@ async function expectOnePayment(page: Page, business: TestBusiness, bookingId: s
   expect(payments).toMatchObject([{ method: "zelle", amount: "20.00" }]);
 }
 
-test("acceptance check 9: an offline payment shows as pending, then syncs", async ({
+test("an offline payment shows as pending, then syncs", async ({
   page,
   business,
   openApp,
@@ -259,11 +259,6 @@ test("a payment taken on another device appears in an open booking", async ({
   await openApp();
   await getButton(page, /Elena Sousa/).click();
   await getButton(page, "Record payment").waitFor();
-  await unwrapResponse(
-    business.api.POST("/bookings/{id}/payments", {
-      params: { path: { id } },
-      body: { amount: "20", method: "cash" },
-    }),
-  );
+  await business.recordPayment(id, "20");
   await expect(getVisibleText(page, /^\$35\.00$/)).toBeVisible();
 });

@@ -1,14 +1,7 @@
-import type { Page } from "@playwright/test";
-
+import { openSetting } from "./support/app";
 import { expect } from "./support/fixtures";
 import { pickDate, pickTime } from "./support/stand-ins";
 import { test } from "./support/widget";
-
-async function openSetting(page: Page, name: RegExp) {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Settings/ }).click();
-  await page.getByRole("button", { name }).click();
-}
 
 test("hours and closed days set in the app limit the widget", async ({
   page,
@@ -18,7 +11,7 @@ test("hours and closed days set in the app limit the widget", async ({
 }) => {
   await business.createFleetItem();
   await openApp();
-  await openSetting(page, /^Hours/);
+  await openSetting(page, "Hours");
 
   await page.getByRole("button", { name: "Sunday opens" }).click();
   await pickTime(page, "10:00");
@@ -44,7 +37,7 @@ test("deposit and terms set in the app show before payment", async ({
 }) => {
   await business.createFleetItem();
   await openApp();
-  await openSetting(page, /^Online booking/);
+  await openSetting(page, "Online booking");
 
   await page.getByRole("button", { name: "Copy embed code" }).click();
   await page.getByText("Embed code copied").waitFor();

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { unwrapResponse } from "./support/api";
-import { getButton } from "./support/booking-form";
+import { getButton } from "./support/app";
 import type { TestBusiness } from "./support/business";
 import { SERVER_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
@@ -15,12 +14,7 @@ async function createBooking(business: TestBusiness, paidAmount?: string) {
     startsAt: business.getTimeToday("21:00"),
     lines: [{ fleetItemId: jetSki.id, durationMinutes: 120 }],
   });
-  if (paidAmount) {
-    const body = { amount: paidAmount, method: "cash" } as const;
-    await unwrapResponse(
-      business.api.POST("/bookings/{id}/payments", { params: { path: { id } }, body }),
-    );
-  }
+  if (paidAmount) await business.recordPayment(id, paidAmount);
   return () => business.readBooking(id);
 }
 

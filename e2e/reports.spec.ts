@@ -1,6 +1,5 @@
 import { readFile } from "node:fs/promises";
 
-import { unwrapResponse } from "./support/api";
 import type { TestBusiness } from "./support/business";
 import { expect, test } from "./support/fixtures";
 
@@ -11,14 +10,8 @@ async function createPartlyPaidBooking(business: TestBusiness): Promise<void> {
     startsAt: business.getTimeToday("12:00"),
     lines: [{ fleetItemId: jetSki.id, durationMinutes: 120 }],
   });
-  for (const body of [
-    { amount: "50", method: "cash" },
-    { amount: "20", method: "zelle" },
-  ] as const) {
-    await unwrapResponse(
-      business.api.POST("/bookings/{id}/payments", { params: { path: { id } }, body }),
-    );
-  }
+  await business.recordPayment(id, "50");
+  await business.recordPayment(id, "20", "zelle");
 }
 
 test("an owner reads the report and exports its payments", async ({ page, business, openApp }) => {

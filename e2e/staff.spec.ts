@@ -1,14 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { createUniqueEmail, readOutbox, signIn, unwrapResponse } from "./support/api";
+import { openSetting } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { confirmDialog } from "./support/stand-ins";
-
-async function openSetting(page: Page, title: string) {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Settings/ }).click();
-  await page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
-}
 
 test("an invitee joins, is promoted and loses access on removal", async ({ page, openApp }) => {
   const email = createUniqueEmail("ivy");

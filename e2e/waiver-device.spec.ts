@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import type { Page } from "@playwright/test";
 
 import { createUniqueEmail, readOutbox, unwrapResponse } from "./support/api";
+import { openSetting } from "./support/app";
 import type { TestBusiness } from "./support/business";
 import { expect, test } from "./support/fixtures";
 import { confirmDialog, getDeviceCalls } from "./support/stand-ins";
@@ -146,9 +147,7 @@ test("the owner edits the template, previews it and saves a new version", async 
   openApp,
 }) => {
   await openApp();
-  await page.getByRole("tab", { name: "More" }).click();
-  await pressButton(page, /^Settings/);
-  await pressButton(page, /^Waiver template/);
+  await openSetting(page, "Waiver template");
   const editor = page.getByRole("textbox", { name: "Agreement" });
   await editor.clear();
   await editor.pressSequentially("I rent from ");

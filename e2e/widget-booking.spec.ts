@@ -2,7 +2,7 @@ import { readOutbox, unwrapResponse } from "./support/api";
 import { expect } from "./support/fixtures";
 import { DECLINED_CARD_NUMBER, listTomorrowsBookings, test } from "./support/widget";
 
-test("acceptance 7: a kayak that is toggled off leaves the widget", async ({
+test("a kayak that is toggled off leaves the widget", async ({
   page,
   context,
   business,
@@ -26,7 +26,7 @@ test("acceptance 7: a kayak that is toggled off leaves the widget", async ({
   await expect(root.getByRole("checkbox", { name: "Tandem A" })).toHaveCount(0);
 });
 
-test("acceptance 8: a paid deposit confirms the booking and pushes to the owner", async ({
+test("a paid deposit confirms the booking and pushes to the owner", async ({
   business,
   openWidget,
 }) => {

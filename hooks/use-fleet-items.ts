@@ -12,7 +12,6 @@ import type { FleetItemCreate, FleetItemResponse, FleetItemUpdate } from "@/lib/
 import { useIdempotentRequest } from "./use-idempotent-request";
 
 export type FleetItem = FleetItemResponse;
-export type FleetItemStatus = FleetItem["status"];
 
 const FLEET_ITEMS_KEY = ["fleet-items"];
 

@@ -13,7 +13,7 @@ type TimedLine = Pick<BookingLineSummary, "state" | "endsAt">;
 
 const MINUTES_PER_DAY = 24 * 60;
 
-export const BOOKING_STATUS_LABELS: Record<BookingStatus, StatusLabel> = {
+const BOOKING_STATUS_LABELS: Record<BookingStatus, StatusLabel> = {
   pending: { label: "Pending", tone: "warning" },
   confirmed: { label: "Confirmed", tone: "info" },
   checked_out: { label: "Out", tone: "checkedOut" },

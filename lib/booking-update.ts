@@ -9,7 +9,7 @@ import type {
 /** Changed values by line ID. `null` drops the line. */
 export type LineChanges = Record<string, Partial<Omit<BookingLineInput, "id">> | null>;
 
-export function toLineInput(line: BookingLineDetail): BookingLineInput {
+function toLineInput(line: BookingLineDetail): BookingLineInput {
   const { id, fleetItemId, startsAt, durationMinutes } = line;
   return { id, fleetItemId, startsAt, durationMinutes };
 }

@@ -13,7 +13,7 @@ export interface DateRange {
 
 export const DAYS_PER_WEEK = 7;
 
-function parseDate(date: string): DateTime {
+export function parseDate(date: string): DateTime {
   return DateTime.fromISO(date, { zone: "utc" });
 }
 

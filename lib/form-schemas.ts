@@ -2,7 +2,10 @@ import { z } from "zod";
 
 import type { Formatters } from "./formatters";
 
+/** The limits of the server's `Name`, `ShortText` and `LongText`. */
 export const MAX_NAME_LENGTH = 100;
+export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_LONG_TEXT_LENGTH = 2000;
 
 export const nameSchema = z.string().trim().min(1, "Enter a name.");
 

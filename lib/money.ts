@@ -71,7 +71,7 @@ export function compareAmounts(left: string, right: string): -1 | 0 | 1 {
   return getAmountSign(subtractAmounts(left, right));
 }
 
-export function getCurrencyPrecision(currency: string): number {
+function getCurrencyPrecision(currency: string): number {
   return countFractionDigits(getNumberFormat(currency).format(0));
 }
 

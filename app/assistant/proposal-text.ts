@@ -5,14 +5,9 @@ import type {
   Proposal,
   ProposedFleetItem,
 } from "@/lib/api/schema";
-import { formatCount } from "@/lib/text";
+import { FLEET_ITEM_STATUS_LABELS } from "@/lib/fleet-item-statuses";
+import { formatCount, joinDetails } from "@/lib/text";
 import { formatDuration } from "@/lib/time";
-
-const STATUS_LABELS: Record<ProposedFleetItem["status"], string> = {
-  active: "Active",
-  maintenance: "Maintenance",
-  retired: "Retired",
-};
 
 export interface ValueChange {
   label: string;
@@ -29,14 +24,12 @@ export interface ChangeGroup {
 
 export function formatProposalTitle(proposal: Proposal): string {
   const { newFleetItems, fleetItemChanges, newZones, agreement } = proposal;
-  return [
+  return joinDetails(
     newFleetItems.length > 0 && `Add ${newFleetItems.length} craft`,
     fleetItemChanges.length > 0 && `Update ${fleetItemChanges.length} craft`,
     newZones.length > 0 && `Add ${formatCount(newZones.length, "delivery zone")}`,
     agreement && "New rental agreement",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 function listValueChanges(
@@ -49,7 +42,7 @@ function listValueChanges(
       ...item.presets.map(
         (preset) => [formatDuration(preset.durationMinutes), formatPrice(preset.price)] as const,
       ),
-      ["Status", STATUS_LABELS[item.status]],
+      ["Status", FLEET_ITEM_STATUS_LABELS[item.status]],
       ["Website", item.showOnline ? "Shown" : "Hidden"],
     ]);
   }

@@ -29,13 +29,12 @@ import type { CustomerSummary } from "@/lib/api/schema";
 import { pickChangedValues } from "@/lib/changed-values";
 import {
   createPhoneSchema,
+  MAX_LONG_TEXT_LENGTH,
   MAX_NAME_LENGTH,
   nameSchema,
   optionalEmailSchema,
 } from "@/lib/form-schemas";
 import { formatCount } from "@/lib/text";
-
-const MAX_NOTES_LENGTH = 2000;
 
 const DELETE_ERROR_MESSAGES: ErrorMessages = {
   customer_in_use: ({ bookingCount }) =>
@@ -106,7 +105,7 @@ function CustomerFields({ form: { control }, shouldFocusNotes }: CustomerFieldsP
         hint="Only your team sees these."
         multiline
         autoFocus={shouldFocusNotes}
-        maxLength={MAX_NOTES_LENGTH}
+        maxLength={MAX_LONG_TEXT_LENGTH}
       />
     </>
   );

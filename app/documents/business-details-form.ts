@@ -6,7 +6,6 @@ import type { Formatters } from "@/lib/formatters";
 
 import { getStoredLogo, type Logo } from "./logo-tile";
 
-export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_FOOTER_LENGTH = 500;
 
 export function createBusinessDetailsSchema({ parsePhone }: Formatters) {

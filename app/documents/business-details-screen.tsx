@@ -16,13 +16,12 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useBusiness, useIsOwner } from "@/hooks/use-session";
 import { useUploadMedia } from "@/hooks/use-upload-media";
 import { pickChangedValues } from "@/lib/changed-values";
-import { MAX_NAME_LENGTH } from "@/lib/form-schemas";
+import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 
 import {
   createBusinessDetailsSchema,
   getDefaultValues,
   MAX_FOOTER_LENGTH,
-  MAX_SHORT_TEXT_LENGTH,
   type BusinessDetailsOutput,
   type BusinessDetailsValues,
 } from "./business-details-form";

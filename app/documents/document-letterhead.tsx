@@ -5,6 +5,7 @@ import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import type { Seller } from "@/lib/api/schema";
+import { joinDetails } from "@/lib/text";
 
 import { LogoTile, type Logo } from "./logo-tile";
 
@@ -20,7 +21,7 @@ export function DocumentLetterhead({ seller, logo, title, reference }: DocumentL
   const { formatPhone } = useFormatters();
   const contactLines = [
     seller.address,
-    [seller.phone && formatPhone(seller.phone), seller.email].filter(Boolean).join(" · "),
+    joinDetails(seller.phone && formatPhone(seller.phone), seller.email),
     seller.taxId && `Tax ID ${seller.taxId}`,
   ];
   return (

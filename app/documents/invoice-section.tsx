@@ -7,6 +7,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useBusiness, useIsOwner } from "@/hooks/use-session";
 import type { BookingDocuments, EarlierInvoice } from "@/lib/api/schema";
 import { getAmountSign } from "@/lib/money";
+import { joinDetails } from "@/lib/text";
 
 import { DocumentActionsCard } from "./document-actions-card";
 import { DocumentPreviewCard } from "./document-preview-card";
@@ -35,7 +36,7 @@ export function InvoiceSection({ bookingId, documents }: InvoiceSectionProps) {
     <>
       <DocumentActionsCard
         title={isOwed ? `${formatMoney(statement.balance)} due` : "Nothing due"}
-        subtitle={references.filter(Boolean).join(" · ")}
+        subtitle={joinDetails(...references)}
         statement={statement}
         source={{ kind: "invoice", id: bookingId }}
       />

@@ -2,6 +2,7 @@ import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 import type { FleetItem } from "@/hooks/use-fleet-items";
+import { FLEET_ITEM_STATUSES } from "@/lib/fleet-item-statuses";
 import { FLEET_ITEM_TYPES, type FleetItemType } from "@/lib/fleet-item-types";
 import { createAmountSchema, nameSchema } from "@/lib/form-schemas";
 import type { Formatters } from "@/lib/formatters";
@@ -30,7 +31,7 @@ export function createFleetItemSchema(parseAmount: Formatters["parseAmount"]) {
     standardVestCount: z.number(),
     hourlyPrice: amountSchema,
     presets: z.array(z.object({ durationMinutes: z.number(), price: amountSchema })),
-    status: z.enum(["active", "maintenance", "retired"]),
+    status: z.enum(FLEET_ITEM_STATUSES),
     showOnline: z.boolean(),
   });
 }

@@ -12,14 +12,11 @@ import {
   SwitchRow,
   Text,
 } from "@/components/ui";
-import {
-  useUpdateFleetItemMutation,
-  type FleetItem,
-  type FleetItemStatus,
-} from "@/hooks/use-fleet-items";
+import { useUpdateFleetItemMutation, type FleetItem } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import { getErrorMessage } from "@/lib/api/error-messages";
+import type { FleetItemStatus } from "@/lib/fleet-item-statuses";
 import { formatCount } from "@/lib/text";
 
 import { getFleetItemState } from "./fleet-item-state";

@@ -1,12 +1,15 @@
 import { SegmentedControl } from "@/components/ui";
-import type { FleetItemStatus } from "@/hooks/use-fleet-items";
 import { useIsOwner } from "@/hooks/use-session";
+import {
+  FLEET_ITEM_STATUS_LABELS,
+  FLEET_ITEM_STATUSES,
+  type FleetItemStatus,
+} from "@/lib/fleet-item-statuses";
 
-const STATUS_OPTIONS = [
-  { value: "active", label: "Active" },
-  { value: "maintenance", label: "Maintenance" },
-  { value: "retired", label: "Retired" },
-] as const;
+const STATUS_OPTIONS = FLEET_ITEM_STATUSES.map((value) => ({
+  value,
+  label: FLEET_ITEM_STATUS_LABELS[value],
+}));
 
 interface StatusControlProps {
   value: FleetItemStatus;

@@ -13,11 +13,10 @@ import {
   TextField,
 } from "@/components/ui";
 import type { BookingLineDetail, InspectionResponse } from "@/lib/api/schema";
+import { MAX_LONG_TEXT_LENGTH } from "@/lib/form-schemas";
 
 import { describeProblems, formatFuel, FUEL_LEVELS, type Findings } from "./findings";
 import { PhotoPicker } from "./photo-picker";
-
-const MAX_NOTES_LENGTH = 2000;
 
 interface FindingsFieldsProps {
   line: BookingLineDetail;
@@ -99,7 +98,7 @@ export function FindingsFields({ line, findings, onChange, checkOut }: FindingsF
           multiline
           label="Notes"
           placeholder="Notes"
-          maxLength={MAX_NOTES_LENGTH}
+          maxLength={MAX_LONG_TEXT_LENGTH}
           value={notes}
           onChangeText={(value) => onChange({ notes: value })}
         />

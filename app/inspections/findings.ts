@@ -1,7 +1,7 @@
 /** What staff record about one fleet item at check-out or check-in. */
 
 import type { BookingDetail, BookingLineDetail, InspectionResponse } from "@/lib/api/schema";
-import { formatCount } from "@/lib/text";
+import { formatCount, joinDetails } from "@/lib/text";
 
 export interface Findings {
   fuelPct: number | null;
@@ -46,7 +46,7 @@ export function formatFuel(fuelPct: number | null): string | undefined {
 
 /** "Full tank · 2 vests" */
 export function formatReadings({ fuelPct, vestCount }: InspectionResponse): string {
-  return [formatFuel(fuelPct), formatCount(vestCount, "vest")].filter(Boolean).join(" · ");
+  return joinDetails(formatFuel(fuelPct), formatCount(vestCount, "vest"));
 }
 
 /** Why a check-in flags its booking, or null if it does not. */

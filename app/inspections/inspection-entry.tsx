@@ -3,6 +3,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { usePendingChanges } from "@/hooks/use-pending-changes";
 import type { InspectionResponse } from "@/lib/api/schema";
 import { formatLateness } from "@/lib/booking-status";
+import { joinDetails } from "@/lib/text";
 
 import { describeProblems, formatReadings } from "./findings";
 import { InspectionPhotos } from "./inspection-photos";
@@ -21,7 +22,7 @@ export function InspectionEntry({ inspection }: { inspection: InspectionResponse
             {phase === "out" ? "Out" : "In"} · {formatReadings(inspection)}
           </Text>
           <Text variant="caption" color="muted">
-            {[staffName, formatDateTime(occurredAt)].filter(Boolean).join(" · ")}
+            {joinDetails(staffName, formatDateTime(occurredAt))}
           </Text>
         </Column>
         {(isPending || problems || lateMinutes > 0) && (

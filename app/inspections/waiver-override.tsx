@@ -1,8 +1,7 @@
 import { useState } from "react";
 
 import { Button, Sheet, TextField } from "@/components/ui";
-
-const MAX_REASON_LENGTH = 200;
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 
 interface WaiverOverrideProps {
   onOverride: (reason: string) => void;
@@ -33,7 +32,7 @@ function OverrideForm({ onOverride }: WaiverOverrideProps) {
       <TextField
         label="Reason"
         placeholder="Signed on paper"
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         value={reason}
         error={error}
         onChangeText={setReason}

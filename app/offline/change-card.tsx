@@ -24,7 +24,7 @@ import type { ChangeStatus, QueuedChange } from "@/lib/offline/queued-change";
 import { describeFailure } from "@/lib/offline/refusal-messages";
 import { PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
 import { useServices } from "@/lib/services";
-import { formatCount } from "@/lib/text";
+import { formatCount, joinDetails } from "@/lib/text";
 
 function describeChange(
   { request, fleetItemName }: QueuedChange,
@@ -86,7 +86,7 @@ export function ChangeCard({ change, status }: { change: QueuedChange; status: C
               {change.customerName}
             </Text>
             <Text variant="caption" color="muted">
-              {details.filter(Boolean).join(" · ")}
+              {joinDetails(...details)}
             </Text>
           </Column>
         </Row>

@@ -2,6 +2,7 @@ import { Controller, useForm } from "react-hook-form";
 
 import { Banner, FormAmountField, FormScreen, FormTextField, SelectField } from "@/components/ui";
 import { useSession } from "@/hooks/use-session";
+import { MAX_LONG_TEXT_LENGTH } from "@/lib/form-schemas";
 
 import { getAdvanceOptions, getNoticeOptions } from "./booking-rules";
 import { useBusinessForm } from "./use-business-form";
@@ -70,7 +71,7 @@ export function BookingRulesScreen() {
         placeholder="Free cancellation up to 24 hours before your start time."
         hint="Shown to customers before they pay."
         multiline
-        maxLength={2000}
+        maxLength={MAX_LONG_TEXT_LENGTH}
       />
     </FormScreen>
   );

@@ -10,11 +10,12 @@ import { useFormSubmit } from "@/components/use-form-submit";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useAddAdjustmentMutation } from "@/hooks/use-payments";
 import type { BookingDetail } from "@/lib/api/schema";
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 import { getAmountSign } from "@/lib/money";
 import { ADJUSTMENT_KIND_LABELS, type AdjustmentKind } from "@/lib/payment-labels";
 
 import { BalanceCard } from "./balance-card";
-import { createPositiveAmountSchema, MAX_NOTE_LENGTH, reasonSchema } from "./payment-schemas";
+import { createPositiveAmountSchema, reasonSchema } from "./payment-schemas";
 
 const CHARGE_KINDS: AdjustmentKind[] = ["fuel", "late", "damage", "lost_item", "other"];
 const REASON_EXAMPLES: Record<AdjustmentKind, string> = {
@@ -101,7 +102,7 @@ function AdjustmentForm({ booking, initialKind }: AdjustmentFormProps) {
         label="Reason"
         placeholder={REASON_EXAMPLES[kind]}
         hint="The customer sees this on the invoice."
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
     </FormScreen>
   );

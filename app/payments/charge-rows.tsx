@@ -8,8 +8,8 @@ import { isBookingCancelled } from "@/lib/booking-status";
 import { DELIVERY_KIND_LABELS } from "@/lib/booking-text";
 import { getAmountSign } from "@/lib/money";
 import { ADJUSTMENT_KIND_LABELS } from "@/lib/payment-labels";
+import { joinDetails } from "@/lib/text";
 
-import { joinDetails } from "./ledger-entries";
 import { LedgerRow } from "./ledger-row";
 
 /** What the booking costs besides its lines, down to the total. */

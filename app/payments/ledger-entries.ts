@@ -6,6 +6,7 @@ import type { Formatters } from "@/lib/formatters";
 import { negateAmount } from "@/lib/money";
 import type { QueuedChange } from "@/lib/offline/queued-change";
 import { PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
+import { joinDetails } from "@/lib/text";
 
 export interface LedgerEntry {
   label: string;
@@ -35,10 +36,6 @@ const DECLINE_REASON_LABELS: Record<NonNullable<PaymentResponse["declineReason"]
   expired_card: "Card expired",
   invalid_card: "Wrong card details",
 };
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(" · ");
-}
 
 export function describePayment(payment: PaymentResponse, formatters: Formatters): MoneyMovement {
   const { id, occurredAt, status, declineReason } = payment;

@@ -4,8 +4,6 @@ import { createAmountSchema } from "@/lib/form-schemas";
 import type { Formatters } from "@/lib/formatters";
 import { getAmountSign } from "@/lib/money";
 
-export const MAX_NOTE_LENGTH = 200;
-
 export const reasonSchema = z.string().trim().min(1, "Enter a reason.");
 
 export function createPositiveAmountSchema(parseAmount: Formatters["parseAmount"]) {

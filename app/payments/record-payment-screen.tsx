@@ -22,6 +22,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useSubmitChangeMutation } from "@/hooks/use-pending-changes";
 import { useSession } from "@/hooks/use-session";
 import type { BookingDetail, PaymentCreate } from "@/lib/api/schema";
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 import { getAmountSign, negateAmount, subtractAmounts } from "@/lib/money";
 import { REFUSAL_MESSAGES } from "@/lib/offline/refusal-messages";
 import { PAYMENT_METHOD_LABELS, type PaymentMethod } from "@/lib/payment-labels";
@@ -30,7 +31,6 @@ import { BalanceCard } from "./balance-card";
 import { CashChangeCard } from "./cash-change-card";
 import { ChargeCardSheet } from "./charge-card-sheet";
 import { usePaymentForm } from "./payment-form";
-import { MAX_NOTE_LENGTH } from "./payment-schemas";
 import { SplitChips } from "./split-chips";
 
 const TITLE = "Record payment";
@@ -132,7 +132,7 @@ function PaymentForm({ booking }: { booking: BookingDetail }) {
         name="reference"
         label="Reference (optional)"
         placeholder={method === "cash" ? "Who paid, or a note" : "Confirmation or receipt number"}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <ListGroup>
         <SwitchRow

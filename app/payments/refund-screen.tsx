@@ -9,6 +9,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useRefundMutation } from "@/hooks/use-payments";
 import { ApiError } from "@/lib/api/errors";
 import type { RefundCreate } from "@/lib/api/schema";
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 import { compareAmounts, getAmountSign, negateAmount } from "@/lib/money";
 import { PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
 import { useServices } from "@/lib/services";
@@ -16,7 +17,7 @@ import { useServices } from "@/lib/services";
 import { PaymentCard } from "./payment-card";
 import { PaymentLoader, type BookingPayment } from "./payment-loader";
 import { getRefundableAmount } from "./payment-math";
-import { createPositiveAmountSchema, MAX_NOTE_LENGTH } from "./payment-schemas";
+import { createPositiveAmountSchema } from "./payment-schemas";
 
 const TITLE = "Refund";
 
@@ -90,7 +91,7 @@ function RefundForm({ booking, payment }: BookingPayment) {
         name="reason"
         label="Reason (optional)"
         placeholder="Closed for weather"
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <Banner
         message={

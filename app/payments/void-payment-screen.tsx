@@ -7,10 +7,11 @@ import { Banner, Button, FormScreen, FormTextField } from "@/components/ui";
 import { useFormSubmit } from "@/components/use-form-submit";
 import { useVoidPaymentMutation } from "@/hooks/use-payments";
 import type { ErrorMessages } from "@/lib/api/error-messages";
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 
 import { PaymentCard } from "./payment-card";
 import { PaymentLoader, type BookingPayment } from "./payment-loader";
-import { MAX_NOTE_LENGTH, reasonSchema } from "./payment-schemas";
+import { reasonSchema } from "./payment-schemas";
 
 const TITLE = "Void payment";
 const ERROR_MESSAGES: ErrorMessages = {
@@ -59,7 +60,7 @@ function VoidPaymentForm({ payment }: BookingPayment) {
         name="reason"
         label="Reason"
         placeholder="Typed the wrong amount"
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <Banner message="The payment stays on the booking, crossed out, and no longer counts." />
     </FormScreen>

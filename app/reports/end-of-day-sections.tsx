@@ -2,6 +2,7 @@ import { ExpandableList } from "@/components/expandable-list";
 import { Banner, ListGroup, SectionTitle } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { EndOfDayResponse, CashEntry } from "@/lib/api/schema";
+import { joinDetails } from "@/lib/text";
 
 import { BalanceRow, BookingAmountRow } from "./balance-row";
 import { MethodBreakdown, StaffBreakdown } from "./payment-breakdowns";
@@ -14,7 +15,7 @@ function CashEntryRow({ entry }: { entry: CashEntry }) {
     <BookingAmountRow
       bookingId={entry.bookingId}
       title={entry.customerName}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(...details)}
       amount={entry.amount}
       amountColor={isRefund ? "error" : undefined}
     />

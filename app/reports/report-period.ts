@@ -1,16 +1,15 @@
-import { DateTime } from "luxon";
-
-import { getPeriodRange, type CalendarView, type DateRange } from "@/lib/calendar-periods";
+import {
+  getPeriodRange,
+  parseDate,
+  type CalendarView,
+  type DateRange,
+} from "@/lib/calendar-periods";
 import { addDays } from "@/lib/time";
 
 export const MAX_REPORT_DAY_COUNT = 366;
 
 export interface ReportPeriod extends DateRange {
   unit: CalendarView | "custom";
-}
-
-function parseDate(date: string): DateTime {
-  return DateTime.fromISO(date, { zone: "utc", locale: "en-US" });
 }
 
 export function createPeriod(unit: CalendarView, date: string): ReportPeriod {

@@ -7,8 +7,8 @@ export { Card, HeaderCard, ListGroup } from "./card";
 export { Chip, ChipRow } from "./chip";
 export { CraftIcon } from "./craft-icon";
 export { DateTimeField } from "./date-time-field";
-export { EmptyState, ErrorState, OfflineState } from "./empty-state";
-export { Field, PickerField } from "./field";
+export { EmptyState } from "./empty-state";
+export { Field } from "./field";
 export {
   FormAmountField,
   FormEmailField,
@@ -20,7 +20,7 @@ export { FormScreen } from "./form-screen";
 export { HeaderNotice, StackHeader, TabHeader } from "./header";
 export { Icon, type IconName } from "./icon";
 export { AddButton, IconButton } from "./icon-button";
-export { Illustration, Waves } from "./illustration";
+export { Waves } from "./illustration";
 export { Column, Divider, Row } from "./layout";
 export { ListRow, SectionTitle, ValueRow } from "./list-row";
 export { QrCode } from "./qr-code";
@@ -33,10 +33,10 @@ export { RadioGroup, SelectField, SelectSheet, type SelectOption } from "./selec
 export { Sheet } from "./sheet";
 export { FormSkeleton, ListSkeleton, Skeleton } from "./skeleton";
 export { StatCard, StatRow } from "./stat";
-export { Stepper, StepperRow } from "./stepper";
+export { StepperRow } from "./stepper";
 export { Checkbox, Switch, SwitchRow } from "./switch";
 export { Text } from "./text";
-export { AmountField, EmailField, PhoneField, TextField, type TextFieldProps } from "./text-field";
+export { AmountField, EmailField, PhoneField, TextField } from "./text-field";
 export { AppMark, Avatar, CraftTile, IconTile } from "./tiles";
 export { dismissToast, showToast } from "./toast";
 export { Touchable } from "./touchable";

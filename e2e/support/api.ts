@@ -24,7 +24,7 @@ export interface TestAccount {
   api: ApiClient;
 }
 
-export function createApiClient(token?: string): ApiClient {
+function createApiClient(token?: string): ApiClient {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   return createClient<paths>({ baseUrl: SERVER_URL, headers });
 }

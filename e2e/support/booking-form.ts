@@ -1,10 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
+import { getButton } from "./app";
 import { pickTime } from "./stand-ins";
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 export function getFleetTile(page: Page, name: string): Locator {
   return page.getByRole("checkbox", { name: new RegExp(`^${name},`) });

@@ -4,6 +4,7 @@ import type {
   CustomerCreate,
   DeliveryZoneCreate,
   FleetItemCreate,
+  PaymentCreate,
 } from "@/lib/api/schema";
 import { addDays, combineDateAndTime, toIsoDate } from "@/lib/time";
 
@@ -88,6 +89,11 @@ export async function createBusiness(overrides: Partial<BusinessCreate> = {}) {
       await muteScheduledAlerts(account);
       return { ...account, staffId };
     },
+
+    recordPayment: (id: string, amount: string, method: PaymentCreate["method"] = "cash") =>
+      unwrapResponse(
+        api.POST("/bookings/{id}/payments", { params: { path: { id } }, body: { amount, method } }),
+      ),
 
     readBooking: (id: string) =>
       unwrapResponse(api.GET("/bookings/{id}", { params: { path: { id } } })),

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { readSignInCode } from "./api";
+import { openSettings } from "./app";
 import { confirmDialog } from "./stand-ins";
 
 export async function requestCode(page: Page, email: string): Promise<void> {
@@ -16,8 +17,7 @@ export async function signInThroughApp(page: Page, email: string): Promise<void>
 }
 
 export async function signOutThroughApp(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Settings/ }).click();
+  await openSettings(page);
   await page.getByRole("button", { name: "Sign out" }).click();
   await confirmDialog(page, "Sign out");
   await page.getByLabel("Email address").waitFor();

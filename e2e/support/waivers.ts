@@ -9,7 +9,7 @@ import { confirmDialog } from "./stand-ins";
 
 export const PHOTO_PATH = path.join(__dirname, "../../assets/images/icon.png");
 
-export async function drawSignature(page: Page, pad: Locator): Promise<void> {
+async function drawSignature(page: Page, pad: Locator): Promise<void> {
   await pad.scrollIntoViewIfNeeded();
   await pad.hover({ position: { x: 40, y: 100 } });
   const { x, y } = (await pad.boundingBox())!;

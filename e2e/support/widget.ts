@@ -9,7 +9,7 @@ import type { TestBusiness } from "./business";
 import { SERVER_URL } from "./environment";
 import { test as baseTest } from "./fixtures";
 
-export const APPROVED_CARD_NUMBER = "4242424242424242";
+const APPROVED_CARD_NUMBER = "4242424242424242";
 export const DECLINED_CARD_NUMBER = "4000000000000002";
 
 /** A customer's actions in the widget, whether it is framed or a page of its own. */

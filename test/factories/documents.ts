@@ -6,7 +6,7 @@ import type {
   Statement,
 } from "@/lib/api/schema";
 
-export const SELLER: Seller = {
+const SELLER: Seller = {
   name: "Harbor Watersports",
   address: "12 Marina Way",
   phone: "+13055550100",
