@@ -18,7 +18,7 @@ class AssistantSettings(BaseSettings):
     timeout_seconds: float = Field(default=45, gt=0, le=55)
 
     @model_validator(mode="after")
-    def check_model_is_named(self) -> Self:
+    def require_model_name(self) -> Self:
         if self.base_url and not self.model:
             raise ValueError("ASSISTANT_MODEL is required when ASSISTANT_BASE_URL is set")
         return self

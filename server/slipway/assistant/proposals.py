@@ -26,11 +26,11 @@ async def apply_proposal(context: BusinessContext, message_id: UUID) -> Assistan
     if message.proposal_status == "applied":
         return message
     if message.proposal is None or message.proposal_status != "pending":
-        raise create_status_error(message)
+        raise build_status_error(message)
     if not await is_proposal_current(context, message.proposal):
         message.proposal_status = "outdated"
         await context.commit()
-        raise create_status_error(message)
+        raise build_status_error(message)
     await write_proposal(context, message.proposal)
     message.proposal_status = "applied"
     return message
@@ -39,12 +39,12 @@ async def apply_proposal(context: BusinessContext, message_id: UUID) -> Assistan
 async def discard_proposal(context: BusinessContext, message_id: UUID) -> AssistantMessage:
     message = await lock_message(context, message_id)
     if message.proposal_status in (None, "applied"):
-        raise create_status_error(message)
+        raise build_status_error(message)
     message.proposal_status = "discarded"
     return message
 
 
-def create_status_error(message: AssistantMessage) -> ConflictError:
+def build_status_error(message: AssistantMessage) -> ConflictError:
     return ConflictError(
         f"proposal_{message.proposal_status or 'missing'}",
         f"message_id={message.id} has proposal_status={message.proposal_status}",

@@ -39,7 +39,7 @@ class Period(Arguments):
     end_date: LocalDate = Field(description="Inclusive")
 
     @model_validator(mode="after")
-    def check_length(self) -> Self:
+    def require_bounded_length(self) -> Self:
         day_count = (self.end_date - self.start_date).days + 1
         if not 1 <= day_count <= MAX_PERIOD_DAY_COUNT:
             raise ValueError(f"day_count={day_count} must be from 1 to {MAX_PERIOD_DAY_COUNT}")

@@ -1,6 +1,7 @@
 import pytest
 
-from slipway.assistant.chat_completions import ChatCompletionsModel, build_tool_definition
+from slipway.assistant.chat_completions import ChatCompletionsModel
+from slipway.assistant.completion_requests import build_tool_definition
 from slipway.assistant.tool_arguments import ListRentalsOut
 from tests.assistant.api_support import post_apply, send_message
 from tests.assistant.completions_server import (

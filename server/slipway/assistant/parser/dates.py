@@ -15,8 +15,18 @@ PAST = -1
 
 WEEKDAY_PREFIXES = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 MONTH_PREFIXES = (
-    *("jan", "feb", "mar", "apr", "may", "jun"),
-    *("jul", "aug", "sep", "oct", "nov", "dec"),
+    "jan",
+    "feb",
+    "mar",
+    "apr",
+    "may",
+    "jun",
+    "jul",
+    "aug",
+    "sep",
+    "oct",
+    "nov",
+    "dec",
 )
 WEEKDAY = (
     r"(?P<weekday>(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thur?s?|fri|sat|sun)"
@@ -37,7 +47,7 @@ class DateRange(NamedTuple):
     end_date: date
 
 
-class DateMatch(NamedTuple):
+class DatePhrase(NamedTuple):
     match: re.Match[str]
     today: date
     direction: int
@@ -63,56 +73,56 @@ def create_year_range(year: int) -> DateRange:
     return DateRange(date(year, 1, 1), date(year, 12, 31))
 
 
-def resolve_weekday(found: DateMatch) -> DateRange:
-    weekday = WEEKDAY_PREFIXES.index(found.match["weekday"][:3].casefold())
-    direction = found.get_offset() or found.direction
-    distance = (weekday - found.today.weekday()) * direction % 7
-    return create_range(found.today, direction * (distance or 7 * abs(found.get_offset())))
+def resolve_weekday(phrase: DatePhrase) -> DateRange:
+    weekday = WEEKDAY_PREFIXES.index(phrase.match["weekday"][:3].casefold())
+    direction = phrase.get_offset() or phrase.direction
+    distance = (weekday - phrase.today.weekday()) * direction % 7
+    return create_range(phrase.today, direction * (distance or 7 * abs(phrase.get_offset())))
 
 
-def resolve_week(found: DateMatch) -> DateRange:
-    return create_range(found.today, 7 * found.get_offset() - found.today.weekday(), 7)
+def resolve_week(phrase: DatePhrase) -> DateRange:
+    return create_range(phrase.today, 7 * phrase.get_offset() - phrase.today.weekday(), 7)
 
 
-def resolve_weekday_of_week(found: DateMatch) -> DateRange:
-    weekday = WEEKDAY_PREFIXES.index(found.match["weekday"][:3].casefold())
-    return create_range(resolve_week(found).start_date, weekday)
+def resolve_weekday_of_week(phrase: DatePhrase) -> DateRange:
+    weekday = WEEKDAY_PREFIXES.index(phrase.match["weekday"][:3].casefold())
+    return create_range(resolve_week(phrase).start_date, weekday)
 
 
-def resolve_weekend(found: DateMatch) -> DateRange:
-    saturday_offset = 5 - found.today.weekday()
-    week_offset = found.get_offset()
-    if week_offset == 0 and found.direction == PAST and saturday_offset > 0:
+def resolve_weekend(phrase: DatePhrase) -> DateRange:
+    saturday_offset = 5 - phrase.today.weekday()
+    week_offset = phrase.get_offset()
+    if week_offset == 0 and phrase.direction == PAST and saturday_offset > 0:
         week_offset = -1
-    return create_range(found.today, 7 * week_offset + saturday_offset, 2)
+    return create_range(phrase.today, 7 * week_offset + saturday_offset, 2)
 
 
-def resolve_relative_month(found: DateMatch) -> DateRange:
+def resolve_relative_month(phrase: DatePhrase) -> DateRange:
     year, month_index = divmod(
-        found.today.year * 12 + found.today.month - 1 + found.get_offset(), 12
+        phrase.today.year * 12 + phrase.today.month - 1 + phrase.get_offset(), 12
     )
     return create_month_range(year, month_index + 1)
 
 
-def resolve_year(found: DateMatch) -> DateRange:
-    return create_year_range(found.today.year + found.get_offset())
+def resolve_year(phrase: DatePhrase) -> DateRange:
+    return create_year_range(phrase.today.year + phrase.get_offset())
 
 
-def resolve_calendar_date(found: DateMatch) -> DateRange:
+def resolve_calendar_date(phrase: DatePhrase) -> DateRange:
     """Resolve a month or a day of a month. Without a year, the nearest one is meant."""
-    groups, today = found.match.groupdict(), found.today
+    groups, today = phrase.match.groupdict(), phrase.today
     month = MONTH_PREFIXES.index(groups["month"][:3].casefold()) + 1
     # Payments cannot lie ahead; bookings are asked about shortly after the fact too.
-    months_back = 11 if found.direction == PAST else 2
+    months_back = 11 if phrase.direction == PAST else 2
     year = int(groups["year"] or today.year - (month - today.month + months_back) // 12)
     if "day" not in groups:
         return create_month_range(year, month)
     return create_range(date(year, month, int(groups["day"])), 0)
 
 
-def resolve_day_of_month(found: DateMatch) -> DateRange:
-    day = int(found.match["day"])
-    candidates = (found.today + timedelta(days=found.direction * step) for step in range(62))
+def resolve_day_of_month(phrase: DatePhrase) -> DateRange:
+    day = int(phrase.match["day"])
+    candidates = (phrase.today + timedelta(days=phrase.direction * step) for step in range(62))
     matching_date = next((candidate for candidate in candidates if candidate.day == day), None)
     if matching_date is None:
         raise ValueError(f"no month has day={day}")
@@ -121,34 +131,34 @@ def resolve_day_of_month(found: DateMatch) -> DateRange:
 
 DAY_COUNT = rf"(?P<count>{NUMBER}|a) (?P<unit>day|week)s?"
 
-DATE_RULES: dict[str, Callable[[DateMatch], DateRange]] = {
-    r"\d{4}-\d\d-\d\d": lambda found: create_range(date.fromisoformat(found.match[0]), 0),
+DATE_RULES: dict[str, Callable[[DatePhrase], DateRange]] = {
+    r"\d{4}-\d\d-\d\d": lambda phrase: create_range(date.fromisoformat(phrase.match[0]), 0),
     rf"{WEEKDAY} (?:of )?{OFFSET} week": resolve_weekday_of_week,
     rf"{OFFSET} week (?:on )?{WEEKDAY}": resolve_weekday_of_week,
     rf"(?:{WEEKDAY},? )?{MONTH}\.? (?:the )?{DAY}{YEAR}": resolve_calendar_date,
     rf"(?:{WEEKDAY},? )?(?:the )?{DAY} (?:of )?{MONTH}{YEAR}": resolve_calendar_date,
     rf"(?!may (?:i|we)\b){MONTH}{YEAR}": resolve_calendar_date,
     rf"(?:{WEEKDAY},? )?the (?P<day>\d\d?)(?:st|nd|rd|th)": resolve_day_of_month,
-    r"day after tomorrow": lambda found: create_range(found.today, 2),
-    r"day before yesterday": lambda found: create_range(found.today, -2),
+    r"day after tomorrow": lambda phrase: create_range(phrase.today, 2),
+    r"day before yesterday": lambda phrase: create_range(phrase.today, -2),
     r"today|tonight|this(?= (?:morning|afternoon|evening))": (
-        lambda found: create_range(found.today, 0)
+        lambda phrase: create_range(phrase.today, 0)
     ),
-    r"tomm?orr?ow|tmrw?": lambda found: create_range(found.today, 1),
-    r"yesterday|last night": lambda found: create_range(found.today, -1),
-    rf"(?:last|past) {DAY_COUNT}": lambda found: create_range(
-        found.today, 1 - found.get_day_count(), found.get_day_count()
+    r"tomm?orr?ow|tmrw?": lambda phrase: create_range(phrase.today, 1),
+    r"yesterday|last night": lambda phrase: create_range(phrase.today, -1),
+    rf"(?:last|past) {DAY_COUNT}": lambda phrase: create_range(
+        phrase.today, 1 - phrase.get_day_count(), phrase.get_day_count()
     ),
-    rf"next {DAY_COUNT}": lambda found: create_range(found.today, 0, found.get_day_count()),
-    rf"in {DAY_COUNT}": lambda found: create_range(found.today, found.get_day_count()),
-    rf"{DAY_COUNT} ago": lambda found: create_range(found.today, -found.get_day_count()),
-    r"past week": lambda found: create_range(found.today, -6, 7),
-    r"past month": lambda found: create_range(found.today, -29, 30),
+    rf"next {DAY_COUNT}": lambda phrase: create_range(phrase.today, 0, phrase.get_day_count()),
+    rf"in {DAY_COUNT}": lambda phrase: create_range(phrase.today, phrase.get_day_count()),
+    rf"{DAY_COUNT} ago": lambda phrase: create_range(phrase.today, -phrase.get_day_count()),
+    r"past week": lambda phrase: create_range(phrase.today, -6, 7),
+    r"past month": lambda phrase: create_range(phrase.today, -29, 30),
     rf"(?:{OFFSET} )?weekend": resolve_weekend,
     rf"{OFFSET} week": resolve_week,
     rf"{OFFSET} month": resolve_relative_month,
     rf"{OFFSET} year": resolve_year,
-    r"20[2-9]\d": lambda found: create_year_range(int(found.match[0][:4])),
+    r"20[2-9]\d": lambda phrase: create_year_range(int(phrase.match[0][:4])),
     rf"(?:{OFFSET} )?{WEEKDAY}": resolve_weekday,
 }
 
@@ -159,7 +169,7 @@ def take_weekday_range(utterance: Utterance, today: date, direction: int) -> Dat
     match = utterance.take(rf"(?:{OFFSET} )?{WEEKDAY} ?(?:-|to|through|and) ?{last_weekday}")
     if not match:
         return None
-    start_date = resolve_weekday(DateMatch(match, today, direction)).start_date
+    start_date = resolve_weekday(DatePhrase(match, today, direction)).start_date
     last_index = WEEKDAY_PREFIXES.index(match["last_weekday"][:3].casefold())
     return create_range(start_date, 0, (last_index - start_date.weekday()) % 7 + 1)
 
@@ -184,7 +194,7 @@ def take_date_range(utterance: Utterance, today: date, direction: int) -> DateRa
     for pattern, resolve in DATE_RULES.items():
         for match in utterance.take_all(f"(?:{pattern}){POSSESSIVE}"):
             try:
-                ranges.append(resolve(DateMatch(match, today, direction)))
+                ranges.append(resolve(DatePhrase(match, today, direction)))
             except (ValueError, OverflowError) as error:
                 raise CommandDeclinedError(f"I can’t find “{match[0]}” in the calendar.") from error
     if not ranges:

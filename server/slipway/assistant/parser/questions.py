@@ -44,7 +44,7 @@ UPCOMING_DAY_COUNT = 7
 MAX_UNKNOWN_WORD_COUNT = 1
 
 
-def check_is_on_topic(utterance: Utterance) -> None:
+def require_known_words(utterance: Utterance) -> None:
     """Reject text that only mentions a common trigger word, such as "booking" or "out"."""
     words = [word for word in utterance.list_words() if word.casefold() not in QUESTION_WORDS]
     if len(words) > MAX_UNKNOWN_WORD_COUNT:
@@ -78,7 +78,7 @@ def parse_rentals_out(request: CommandRequest) -> ListRentalsOut:
     if take_date_range(request.utterance, today, FUTURE) not in (None, (today, today)):
         raise UnrecognizedTextError
     take_subjects(request.utterance, request.conversation.fleet_items)
-    check_is_on_topic(request.utterance)
+    require_known_words(request.utterance)
     is_overdue_only = request.utterance.find(OVERDUE) and not request.utterance.find("out")
     return ListRentalsOut(is_overdue_only=bool(is_overdue_only))
 
@@ -91,7 +91,7 @@ def parse_availability(request: CommandRequest) -> FindFreeFleetItems:
     window = take_time_window(utterance, now)
     duration_minutes = 480 if is_all_day else take_duration_minutes(utterance)
     utterance.take(NUMBER)
-    check_is_on_topic(utterance)
+    require_known_words(utterance)
     if start_date != end_date:
         start_date = request.ask_user(
             "On which day?", lambda answer: take_date_range(answer, now.date(), FUTURE)
@@ -122,7 +122,7 @@ def parse_bookings(request: CommandRequest) -> ListBookings:
     direction = PAST if request.utterance.find("did|were|was|had") else FUTURE
     period = read_period(request, direction, get_default_period(request))
     take_time_window(request.utterance, request.conversation.local_now)
-    check_is_on_topic(request.utterance)
+    require_known_words(request.utterance)
     return ListBookings(**period._asdict(), **create_selection(subjects).model_dump())
 
 
@@ -167,5 +167,5 @@ def parse_fleet_list(request: CommandRequest) -> ListFleetItems:
     subjects = take_subjects(request.utterance, request.conversation.fleet_items)
     if not subjects and not request.utterance.find(r"fleet|craft|prices|rates|presets|charge"):
         raise UnrecognizedTextError
-    check_is_on_topic(request.utterance)
+    require_known_words(request.utterance)
     return ListFleetItems(**create_selection(subjects).model_dump())

@@ -17,12 +17,12 @@ async def propose_delivery_zones(turn: Turn, arguments: ProposeDeliveryZones) ->
         request = DeliveryZoneCreate(name=zone.name, fee=fee, postcodes=zone.postcodes)
         new_zone = ProposedZone.from_record(request)
         for other_zone in [*stored_zones, *turn.proposal.new_zones]:
-            check_zones_differ(new_zone, other_zone, business.country)
+            require_distinct_zones(new_zone, other_zone, business.country)
         turn.proposal.new_zones.append(new_zone)
     return ToolResult(REVIEW_PROMPT, [zone.name for zone in turn.proposal.new_zones])
 
 
-def check_zones_differ(new_zone: ProposedZone, other_zone: ProposedZone, country: str) -> None:
+def require_distinct_zones(new_zone: ProposedZone, other_zone: ProposedZone, country: str) -> None:
     if new_zone.name.casefold() == other_zone.name.casefold():
         raise ToolRefusedError(
             f"There is already a zone called {other_zone.name}. You can edit it in Delivery zones."
