@@ -6,6 +6,7 @@ from slipway.core.dependencies import ClientAddress
 from slipway.core.idempotency import CreatedRecord, Idempotency
 from slipway.core.rate_limits import get_client_network
 from slipway.widget import availability, catalog, creation, deposits
+from slipway.widget.abandonment import delete_abandoned_booking
 from slipway.widget.dependencies import WidgetReadContext, WidgetWriteContext
 from slipway.widget.details import get_online_booking, read_online_booking_detail
 from slipway.widget.durations import list_priced_durations
@@ -112,6 +113,9 @@ async def pay_online_deposit(
 
 @router.post("/bookings/{token}/release")
 async def release_online_booking(context: WidgetWriteContext, token: str) -> OnlineBookingDetail:
+    """A booking that this releases is deleted, so later requests for it get 404."""
     online_booking = await get_online_booking(context, token)
     await deposits.release_booking(context, online_booking)
-    return await read_online_booking_detail(context, online_booking)
+    detail = await read_online_booking_detail(context, online_booking)
+    await delete_abandoned_booking(context, online_booking.booking_id)
+    return detail
