@@ -24,7 +24,7 @@ async def delete_abandoned_booking(context: BusinessContext, booking_id: UUID) -
         return
 
     customer = await context.session.get_one(
-        Customer, booking.customer_id, with_for_update=True, populate_existing=True
+        Customer, booking.customer_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if customer.created_at != booking.created_at or customer.notes:
         return
