@@ -23,7 +23,7 @@ from slipway.inspections.inspected_line import FUELLED_TYPES
 from slipway.inspections.models import Inspection, InspectionPhase
 from slipway.inspections.suggested_charges import suggest_charges
 from slipway.payments.ledger import add_paid_amount
-from slipway.payments.models import Payment, PaymentMethod
+from slipway.payments.models import Payment, PaymentMethod, Refund
 from slipway.zones.models import DeliveryZone
 
 STREETS = ("Collins Ave", "Ocean Dr", "Harbor Ln", "Bay Rd")
@@ -72,12 +72,16 @@ def add_rental(
     apply_totals(booking, calculate_totals(subtotal, fee, business.tax_pct, business.currency))
     record_history(booked, booking, "created", amount=booking.total)
 
-    if rental.is_cancelled:
-        cancel_rental(booked, booking, lines)
-        return
+    deposit = None
     if source == "online":
-        deposit = round_money(booking.total * business.deposit_pct / 100, business.currency)
-        add_payment(booked, booking, deposit, "card")
+        amount = round_money(booking.total * business.deposit_pct / 100, business.currency)
+        deposit = add_payment(booked, booking, amount, "card")
+    if rental.is_cancelled:
+        cancelled = replace(context, now=booked.now + notice / 2)
+        cancel_rental(cancelled, booking, lines)
+        if deposit:
+            refund_deposit(cancelled, booking, deposit)
+        return
     if not has_started:
         is_soon = rental.starts_at < context.now + timedelta(days=1)
         booking.signed_waiver_count = random.randint(0, booking.rider_count) if is_soon else 0
@@ -119,8 +123,8 @@ def cancel_rental(context: BusinessContext, booking: Booking, lines: list[Bookin
 
 def add_payment(
     context: BusinessContext, booking: Booking, amount: Decimal, method: PaymentMethod
-) -> None:
-    context.add_record(
+) -> Payment:
+    payment = context.add_record(
         Payment,
         booking_id=booking.id,
         staff_id=context.staff_id,
@@ -132,6 +136,23 @@ def add_payment(
     )
     add_paid_amount(booking, amount)
     record_history(context, booking, "payment_recorded", amount=amount, category=method)
+    return payment
+
+
+def refund_deposit(context: BusinessContext, booking: Booking, deposit: Payment) -> None:
+    context.add_record(
+        Refund,
+        booking_id=booking.id,
+        payment_id=deposit.id,
+        staff_id=context.staff_id,
+        amount=deposit.amount,
+        reason="Cancelled in time",
+        status="succeeded",
+        occurred_at=context.now,
+    )
+    deposit.status = "refunded"
+    add_paid_amount(booking, -deposit.amount)
+    record_history(context, booking, "refund_recorded", amount=deposit.amount, category="card")
 
 
 def run_line(

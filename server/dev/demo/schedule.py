@@ -12,7 +12,7 @@ from slipway.customers.models import Customer
 from slipway.fleet.models import FleetItem
 
 DAY_OFFSETS = range(-31, 31)
-RENTAL_COUNTS_BY_WEEKDAY = (12, 10, 12, 14, 19, 28, 24)
+RENTAL_COUNTS_BY_WEEKDAY = (20, 18, 20, 24, 32, 50, 44)
 DURATIONS_BY_TYPE = {"jet_ski": (60, 60, 120), "boat": (120, 240, 240)}
 DEFAULT_DURATIONS = (60, 120, 120, 240)
 

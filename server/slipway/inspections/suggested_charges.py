@@ -7,7 +7,7 @@ from slipway.bookings.locks import lock_booking
 from slipway.bookings.pricing import calculate_hourly_price
 from slipway.business.models import Business
 from slipway.core.context import BusinessContext
-from slipway.core.money import round_money
+from slipway.core.money import MAX_AMOUNT, round_money
 from slipway.fleet.models import FleetItem
 from slipway.inspections.models import Inspection, SuggestedCharge, SuggestedChargeKind
 from slipway.payments.adjustments import add_adjustment
@@ -51,7 +51,7 @@ def suggest_charges(
     return [
         SuggestedCharge(
             kind=kind,
-            amount=round_money(amount, business.currency),
+            amount=round_money(min(amount, MAX_AMOUNT), business.currency),
             reason=f"{fleet_item.name}, {description}",
         )
         for kind, amount, description in candidates
