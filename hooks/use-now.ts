@@ -3,6 +3,7 @@ import { useMemo, useSyncExternalStore } from "react";
 
 import { getCurrentMinuteMs, subscribeToMinutes } from "@/lib/minute-clock";
 import { toIsoDate } from "@/lib/time";
+import { getZone } from "@/lib/time-zone";
 
 import { useBusiness } from "./use-session";
 
@@ -10,7 +11,10 @@ import { useBusiness } from "./use-session";
 export function useNow(): DateTime {
   const { timeZone } = useBusiness();
   const minuteMs = useSyncExternalStore(subscribeToMinutes, getCurrentMinuteMs);
-  return useMemo(() => DateTime.fromMillis(minuteMs, { zone: timeZone }), [minuteMs, timeZone]);
+  return useMemo(
+    () => DateTime.fromMillis(minuteMs, { zone: getZone(timeZone) }),
+    [minuteMs, timeZone],
+  );
 }
 
 /** The business's current date. It re-renders only at midnight. */

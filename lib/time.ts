@@ -1,5 +1,7 @@
 import { DateTime, Settings } from "luxon";
 
+import { getZone } from "./time-zone";
+
 // With this locale Luxon formats from its own English tables instead of calling Intl.
 Settings.defaultLocale = "en-US";
 
@@ -19,9 +21,8 @@ export type DateStyle = keyof typeof DATE_FORMATS;
 const MINUTE_MS = 60_000;
 
 export function toDateTime(value: TimeInput, timeZone: string): DateTime {
-  return typeof value === "string"
-    ? DateTime.fromISO(value, { zone: timeZone })
-    : value.setZone(timeZone);
+  const zone = getZone(timeZone);
+  return typeof value === "string" ? DateTime.fromISO(value, { zone }) : value.setZone(zone);
 }
 
 export function toIsoDate(value: TimeInput, timeZone: string): string {
@@ -72,7 +73,7 @@ export function formatTimeRange(
 
 /** "Today", "Tomorrow", "Yesterday", "Sat, Jun 12", or "Jun 12, 2026" in another year. */
 export function formatRelativeDay(value: TimeInput, timeZone: string): string {
-  const now = DateTime.now().setZone(timeZone);
+  const now = toDateTime(DateTime.now(), timeZone);
   const today = toIsoDate(now, timeZone);
   const dateTime = toDateTime(value, timeZone);
   const date = toIsoDate(dateTime, timeZone);

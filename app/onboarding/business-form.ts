@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { LocaleOptions } from "@/lib/api/schema";
 import { getDeviceCountry, getDeviceTimeZone } from "@/lib/device-locale";
+import { isSameTimeZone } from "@/lib/time-zone";
 
 export const MAX_NAME_LENGTH = 100;
 
@@ -28,7 +29,7 @@ export function getDefaultValues({ countries, timeZones }: LocaleOptions): Busin
     name: "",
     ownerName: "",
     country: country?.code ?? "",
-    timeZone: timeZones.find((timeZone) => timeZone === getDeviceTimeZone()) ?? "",
+    timeZone: timeZones.find((timeZone) => isSameTimeZone(timeZone, getDeviceTimeZone())) ?? "",
     currency: country?.currency ?? "",
     taxPct: "",
   };

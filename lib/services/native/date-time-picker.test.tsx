@@ -20,9 +20,17 @@ test("returns the calendar date that the picker shows", async () => {
 });
 
 test("returns the wall-clock time that the picker shows", async () => {
-  expect(await answerPicker(pickTime, new Date(2001, 0, 1, 9, 5), "Done")).toBe("09:05");
+  expect(await answerPicker(pickTime, new Date("2027-06-12T09:05Z"), "Done")).toBe("09:05");
+});
+
+test("shows a time in UTC, so that the device's offset cannot shift it", async () => {
+  render(<IosPickerOverlay />);
+  act(() => void pickTime());
+  const { value, timeZoneName } = screen.UNSAFE_getByType(NativeDateTimePicker).props;
+  expect([value.getUTCHours(), timeZoneName]).toEqual([10, "UTC"]);
+  await userEvent.press(screen.getByRole("button", { name: "Cancel" }));
 });
 
 test("returns null when cancelled", async () => {
-  expect(await answerPicker(pickTime, new Date(2001, 0, 1, 9, 5), "Cancel")).toBeNull();
+  expect(await answerPicker(pickTime, new Date("2027-06-12T09:05Z"), "Cancel")).toBeNull();
 });

@@ -25,6 +25,7 @@ interface PickerProps {
   minimumDate?: Date;
   maximumDate?: Date;
   minuteInterval?: TimePickerOptions["minuteInterval"];
+  timeZoneName?: string;
 }
 
 interface IosPickerRequest {
@@ -32,10 +33,6 @@ interface IosPickerRequest {
   pickerProps: PickerProps;
   resolve: (value: Date | null) => void;
 }
-
-// Pickers run in the device's zone and only their wall-clock fields are read. Times use a date
-// without a daylight-saving change, so that every wall-clock time exists.
-const TIME_PICKER_DATE = "2001-01-01";
 
 const useIosPickerRequest = create<IosPickerRequest | null>(() => null);
 
@@ -59,6 +56,7 @@ function openPicker(title: string, pickerProps: PickerProps): Promise<Date | nul
 }
 
 export const dateTimePicker: DateTimePicker = {
+  // The date picker runs in the device's zone. Noon keeps the date through any error in the offset.
   async pickDate({ title, value, minDate, maxDate }) {
     const date = await openPicker(title, {
       mode: "date",
@@ -68,13 +66,16 @@ export const dateTimePicker: DateTimePicker = {
     });
     return date && DateTime.fromJSDate(date).toISODate();
   },
+  // The time picker runs in UTC, where every wall-clock time exists and where Hermes, which applies
+  // the device's current standard offset to any date, agrees with the system.
   async pickTime({ title, value, minuteInterval }) {
     const date = await openPicker(title, {
       mode: "time",
-      value: parseLocalDate(`${TIME_PICKER_DATE}T${value}`),
+      value: DateTime.fromISO(value, { zone: "utc" }).toJSDate(),
+      timeZoneName: "UTC",
       minuteInterval,
     });
-    return date && date.toTimeString().slice(0, "HH:mm".length);
+    return date && DateTime.fromJSDate(date, { zone: "utc" }).toFormat("HH:mm");
   },
 };
 
