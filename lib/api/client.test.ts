@@ -32,6 +32,16 @@ test("rejects with a NetworkError after the timeout", async () => {
   expect(await result).toBeInstanceOf(NetworkError);
 });
 
+test("rejects with a NetworkError when the body never arrives and ignores the abort", async () => {
+  jest.useFakeTimers();
+  const response = new Response(null, { headers: { "Content-Type": "application/json" } });
+  response.text = () => new Promise(() => {});
+  globalThis.fetch = async () => response;
+  const result = requestRevision().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  expect(await result).toBeInstanceOf(NetworkError);
+});
+
 test("ends the session when the server rejects its token", async () => {
   mockApi.GET("/changes", apiError(401, "invalid_token"));
   await expect(requestRevision()).rejects.toThrow();

@@ -2,6 +2,16 @@ import { NetworkError } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** On Android, `text()` never settles once the connection has dropped or the request is aborted. */
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error("Aborted while reading the body"));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener("abort", rejectAsAborted);
+    response.text().then(resolve, reject);
+  });
+}
+
 /** Rejects with a `NetworkError` when the connection fails or the timeout elapses. */
 export async function fetchWithTimeout(
   request: Request,
@@ -16,7 +26,7 @@ export async function fetchWithTimeout(
     const { status, headers } = response;
     if (!headers.get("Content-Type")?.includes("json")) return response;
     // The body is read here so that the timeout also covers a download that stalls.
-    return new Response((await response.text()) || null, { status, headers });
+    return new Response((await readText(response, controller.signal)) || null, { status, headers });
   } catch (cause) {
     throw new NetworkError(`No response to ${request.method} ${request.url}`, { cause });
   } finally {

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 
 import {
   MAX_CACHE_LENGTH,
@@ -30,6 +30,17 @@ test("restores bookings after a restart", async () => {
   await storeCache((client) => client.setQueryData(["bookings", "detail", "1"], { number: 1048 }));
   const queryClient = await restartAs("account-a");
   expect(queryClient.getQueryData(["bookings", "detail", "1"])).toEqual({ number: 1048 });
+});
+
+test("stores a change at once when the app moves to the background", async () => {
+  const queryClient = new QueryClient();
+  const unsubscribe = persistCache(queryClient, "account-a");
+  queryClient.setQueryData(["fleet-items"], ["Spark 1"]);
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(0);
+  unsubscribe();
+  focusManager.setFocused(undefined);
+  expect((await restartAs("account-a")).getQueryData(["fleet-items"])).toEqual(["Spark 1"]);
 });
 
 test("keeps data whose last refetch failed", async () => {

@@ -1,9 +1,10 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { Query, QueryClient } from "@tanstack/react-query";
+import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from "@tanstack/react-query-persist-client";
 
 import { chunkedStorage } from "./chunked-storage";
@@ -52,12 +53,14 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: chunkedStorage,
-  key: STORAGE_KEY,
-  serialize: serializeCache,
-  throttleTime: 0,
-});
+function createPersister(): Persister {
+  return createAsyncStoragePersister({
+    storage: chunkedStorage,
+    key: STORAGE_KEY,
+    serialize: serializeCache,
+    throttleTime: 0,
+  });
+}
 
 /** The account is part of the buster, so a restore deletes the cache of any other account. */
 function getBuster(accountId: string | undefined): string {
@@ -70,7 +73,7 @@ export async function restoreCache(
 ): Promise<void> {
   await persistQueryClientRestore({
     queryClient,
-    persister,
+    persister: createPersister(),
     buster: getBuster(accountId),
     maxAge: MAX_AGE_MS,
     // The library deletes an unreadable cache before it rejects.
@@ -80,9 +83,11 @@ export async function restoreCache(
 
 /** Stores the cache shortly after it changes. Returns the unsubscribe function. */
 export function persistCache(queryClient: QueryClient, accountId: string): () => void {
+  const persister = createPersister();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function saveCache(): void {
+    clearTimeout(timer);
     timer = undefined;
     void persistQueryClientSave({
       queryClient,
@@ -100,8 +105,13 @@ export function persistCache(queryClient: QueryClient, accountId: string): () =>
     if (hasDataChanged && shouldPersistQuery(event.query))
       timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
   });
+  // Timers stop in the background, where the system may end the process without notice.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused && timer !== undefined) saveCache();
+  });
   return () => {
     unsubscribe();
+    unsubscribeFromFocus();
     clearTimeout(timer);
   };
 }
