@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
 import { use } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
@@ -22,6 +22,8 @@ export const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 };
 
 const MAX_LABEL_FONT_SCALE = 1.2;
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -45,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={route.name}
             aria-selected={isSelected}
             onPress={() => selectTab(route, isSelected)}

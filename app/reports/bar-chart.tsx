@@ -63,7 +63,8 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
     <GestureDetector gesture={Gesture.Race(slide, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`, so VoiceOver could not step.
+        accessibilityRole="adjustable"
         aria-label="Payments chart"
         aria-valuemin={0}
         aria-valuemax={bars.length}

@@ -46,7 +46,7 @@ it("replaces the chart when there are no payments", async () => {
 
   await screen.findByText("Elena Sousa");
   expect(screen.getByText("No payments")).toBeOnTheScreen();
-  expect(screen.queryByRole("slider")).toBeNull();
+  expect(screen.queryByRole("adjustable")).toBeNull();
 });
 
 it("requests the previous calendar month", async () => {
@@ -76,7 +76,7 @@ it("lets a screen reader step through the chart", async () => {
   await renderScreen(ReportsScreen);
   await screen.findByText("Elena Sousa");
 
-  fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
+  fireEvent(await screen.findByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
 

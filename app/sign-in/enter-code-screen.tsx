@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { EntryScreenProps } from "@/app/navigation/entry-types";
 import { Button, Column, showToast, Text } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRequestCodeMutation, useSignInMutation } from "@/hooks/use-auth";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { isApiError } from "@/lib/api/errors";
@@ -56,6 +57,8 @@ export function EnterCodeScreen({ navigation, route }: EntryScreenProps<"EnterCo
   const isEmail = "email" in address;
   const recipient = isEmail ? address.email : formatPhone(address.phone, getDeviceCountry());
   const isCodeRejected = isCodeRejection(signIn.error);
+  const rejectionMessage = isCodeRejected && getErrorMessage(signIn.error, CODE_MESSAGES);
+  useAnnouncement(rejectionMessage);
 
   function submitCode(enteredCode: string): void {
     signIn.mutate(enteredCode, {
@@ -102,9 +105,7 @@ export function EnterCodeScreen({ navigation, route }: EntryScreenProps<"EnterCo
           color={isCodeRejected ? "error" : "muted"}
           align="center"
         >
-          {isCodeRejected
-            ? getErrorMessage(signIn.error, CODE_MESSAGES)
-            : "The code works for 10 minutes."}
+          {rejectionMessage || "The code works for 10 minutes."}
         </Text>
       </Column>
       <Button

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTheme } from "@/hooks/use-theme";
 
 import { Button, type LabeledAction } from "./button";
@@ -23,6 +24,7 @@ interface BannerProps {
 
 export function Banner({ tone = "info", title, message, icon, action }: BannerProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === "error" && message);
   return (
     <View
       role={tone === "error" ? "alert" : undefined}

@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { radii, sizes, spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
@@ -27,6 +28,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}

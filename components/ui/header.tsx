@@ -45,7 +45,7 @@ export function TabHeader({ title, eyebrow, subtitle, actions, children }: TabHe
     <HeaderFrame>
       <Row style={styles.titleRow}>
         <Column flex>
-          {eyebrow ? <HeaderCaption text={eyebrow} /> : null}
+          {eyebrow ? <HeaderCaption text={eyebrow} lineCount={1} /> : null}
           {typeof title === "string" ? (
             <Text role="heading" variant="screenTitle" color="onHeader" numberOfLines={1}>
               {title}
@@ -53,7 +53,7 @@ export function TabHeader({ title, eyebrow, subtitle, actions, children }: TabHe
           ) : (
             title
           )}
-          {subtitle ? <HeaderCaption text={subtitle} /> : null}
+          {subtitle ? <HeaderCaption text={subtitle} lineCount={2} /> : null}
         </Column>
         {actions}
       </Row>
@@ -62,9 +62,9 @@ export function TabHeader({ title, eyebrow, subtitle, actions, children }: TabHe
   );
 }
 
-function HeaderCaption({ text }: { text: string }) {
+function HeaderCaption({ text, lineCount }: { text: string; lineCount: number }) {
   return (
-    <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
+    <Text variant="caption" color="onHeaderMuted" numberOfLines={lineCount}>
       {text}
     </Text>
   );
@@ -105,6 +105,7 @@ export function StackHeader({
           color="onHeader"
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.stackTitle}
         >
           {title}

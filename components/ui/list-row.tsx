@@ -123,7 +123,7 @@ export function SectionTitle({ title, detail, action }: SectionTitleProps) {
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" align="right" style={styles.shrink}>
           {detail}
         </Text>
       ) : null}

@@ -46,7 +46,11 @@ export function QueryState<Data>({
 
   if (!padded) return renderPlaceholder();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.padded}
+    >
       {renderPlaceholder()}
     </ScrollView>
   );

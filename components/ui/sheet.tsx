@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
-import { createContext, useCallback, useEffect, useRef, type ReactNode } from "react";
+import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,9 +17,13 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
+import { useFocusedInputScroll } from "./use-focused-input-scroll";
 
 /** True inside a sheet, where text fields must use the sheet's keyboard-aware input. */
 export const InsideSheetContext = createContext(false);
+
+/** Adds `delta` to the number of sheets that are open over the screen. */
+export const SheetCounterContext = createContext<(delta: 1 | -1) => void>(() => {});
 
 export interface SheetProps {
   isOpen: boolean;
@@ -54,6 +58,13 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const changeSheetCount = use(SheetCounterContext);
+  const { scrollViewProps, contentProps } = useFocusedInputScroll();
+
+  useEffect(() => {
+    changeSheetCount(1);
+    return () => changeSheetCount(-1);
+  }, [changeSheetCount]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -102,6 +113,7 @@ function OpenSheet({
         aria-label={title}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={STICKY_HEADER_INDICES}
+        {...scrollViewProps}
       >
         <View style={styles.header}>
           <Row>
@@ -118,7 +130,10 @@ function OpenSheet({
             <IconButton icon="close" label="Close" variant="tonal" onPress={onClose} />
           </Row>
         </View>
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <View
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          {...contentProps}
+        >
           <InsideSheetContext value>{children}</InsideSheetContext>
           {footer ? (
             <Row gap="md" style={styles.footer}>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 
 import { playHaptic } from "@/lib/haptics";
 
@@ -29,8 +29,10 @@ export function Stepper({
   disabled = false,
 }: StepperProps) {
   function changeBy(delta: number) {
+    const nextValue = Math.min(max, Math.max(min, value + delta));
     playHaptic("selection");
-    onChange(Math.min(max, Math.max(min, value + delta)));
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
   return (
     <Row gap="xs" role="group" aria-label={label}>

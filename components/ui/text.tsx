@@ -28,6 +28,9 @@ export function Text({
         { color: colors[color], textAlign: align },
         tabular && { fontVariant: ["tabular-nums"] },
         style,
+        // A fixed line height does not shrink with the font, so a frame that is rounded down by a
+        // pixel never fits, and iOS then reduces the text to its minimum size.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...textProps}
     />
