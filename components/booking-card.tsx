@@ -122,7 +122,7 @@ export const BookingCard = memo(function BookingCard({
         <Badge {...status} />
       </Row>
       <Divider />
-      <Row wrap justify="space-between" style={styles.footer}>
+      <Row wrap style={styles.footer}>
         <Row gap="xs" style={styles.shrink}>
           <Icon name="clock-outline" size={15} />
           <Text variant="captionStrong" style={styles.shrink}>
@@ -130,7 +130,7 @@ export const BookingCard = memo(function BookingCard({
           </Text>
         </Row>
         {isOpen && !showDate && (
-          <Row gap="xs">
+          <Row gap="xs" style={styles.signedCount}>
             <Icon
               name={isSigned ? "check-decagram" : "draw"}
               size={15}
@@ -164,7 +164,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   main: { paddingHorizontal: 14, paddingVertical: spacing.md },
   footer: { columnGap: 6, rowGap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
   shrink: { flexShrink: 1 },
-  balance: { minWidth: 64, textAlign: "right" },
+  balance: { minWidth: 64, marginLeft: "auto", textAlign: "right" },
+  signedCount: { marginLeft: "auto" },
   notice: {
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,

@@ -68,7 +68,7 @@ export function Composer({
           <BaseInput
             ref={inputRef}
             aria-label="Message"
-            placeholder="Ask about your bookings…"
+            placeholder="Ask the assistant…"
             value={text}
             maxLength={MAX_MESSAGE_LENGTH}
             autoComplete="off"

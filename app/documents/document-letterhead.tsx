@@ -29,7 +29,7 @@ export function DocumentLetterhead({ seller, logo, title, reference }: DocumentL
       <Row gap="md" align="flex-start">
         <Row gap="md" flex>
           {logo && <LogoTile logo={logo} size={44} />}
-          <Text variant="cardTitle" color="onHeader" style={styles.name}>
+          <Text variant="cardTitle" color="onHeader" numberOfLines={3} style={styles.name}>
             {seller.name}
           </Text>
         </Row>

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { Avatar, Card, Column, Row, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { BookingDetail } from "@/lib/api/schema";
@@ -18,16 +20,18 @@ export function BalanceCard({ booking }: { booking: BookingDetail }) {
   const { label, amount, color } = describeBalance(booking.balance);
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={booking.customer.name} />
-        <Column flex>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {booking.customer.name}
-          </Text>
-          <Text variant="caption" color="muted">
-            #{booking.number} · Total {formatMoney(booking.total)}
-          </Text>
-        </Column>
+      <Row wrap gap="md" justify="flex-end">
+        <Row gap="md" style={styles.customer}>
+          <Avatar name={booking.customer.name} />
+          <Column flex>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {booking.customer.name}
+            </Text>
+            <Text variant="caption" color="muted">
+              #{booking.number} · Total {formatMoney(booking.total)}
+            </Text>
+          </Column>
+        </Row>
         <Column>
           <Text variant="caption" color="muted" align="right">
             {label}
@@ -40,3 +44,6 @@ export function BalanceCard({ booking }: { booking: BookingDetail }) {
     </Card>
   );
 }
+
+// A balance that leaves the customer less than this width moves to its own line.
+const styles = StyleSheet.create({ customer: { flexGrow: 1, flexBasis: 170 } });

@@ -15,23 +15,23 @@ export function LedgerRow({ entry, onPress }: LedgerRowProps) {
   const { label, detail, badge, isCounted = true } = entry;
   const amount = useFormatters().formatMoney(entry.amount);
   const content = (
-    <Row gap="md" align="flex-start">
-      <Column flex>
-        <Row wrap gap="xs">
+    <Column>
+      <Row gap="md" align="flex-start">
+        <Row flex wrap gap="xs">
           <Text color="muted">{label}</Text>
           {onPress && <Icon name="dots-horizontal-circle-outline" size={16} color="info" />}
           {badge && <Badge {...badge} />}
         </Row>
-        {detail ? (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      <Text color={isCounted ? "foreground" : "muted"} style={!isCounted && styles.struck}>
-        {amount}
-      </Text>
-    </Row>
+        <Text color={isCounted ? "foreground" : "muted"} style={!isCounted && styles.struck}>
+          {amount}
+        </Text>
+      </Row>
+      {detail ? (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </Column>
   );
   if (!onPress) return content;
   return (
