@@ -13,6 +13,9 @@ configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
+  // Timers are real, so a debounce or a list's first frame can fire between any two awaits, where
+  // no `act` scope can enclose it. `act`, `findBy` and `userEvent` still flush their own updates.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   setNow(DEFAULT_NOW);
   resetMockApi();
   globalThis.fetch = fetchFromMockApi;
