@@ -1,9 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+const subscribeToOnlineState = (listener: () => void): (() => void) =>
+  onlineManager.subscribe(listener);
 
 /** False when the device has no connection or the server does not answer. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }

@@ -54,12 +54,12 @@ export function pollChanges(queryClient: QueryClient, onChange: () => void): () 
     }
   }
 
-  async function poll(): Promise<void> {
+  async function runPoll(): Promise<void> {
     if (focusManager.isFocused()) await checkRevision().catch(handleError);
-    if (!controller.signal.aborted) timer = setTimeout(poll, POLL_INTERVAL_MS);
+    if (!controller.signal.aborted) timer = setTimeout(runPoll, POLL_INTERVAL_MS);
   }
 
-  void poll();
+  void runPoll();
   return () => {
     controller.abort();
     clearTimeout(timer);

@@ -32,7 +32,7 @@ async def cases(owner, jet_ski, booking):
 
 @pytest.fixture
 def send_cases(methods):
-    async def send(client, selected_cases):
+    async def send_requests(client, selected_cases):
         return {
             case.operation_id: await client.request(
                 methods[case.operation_id], case.url, **case.request
@@ -40,7 +40,7 @@ def send_cases(methods):
             for case in selected_cases
         }
 
-    return send
+    return send_requests
 
 
 def find_unexpected(responses, expected_status):

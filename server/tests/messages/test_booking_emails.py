@@ -20,12 +20,12 @@ async def booking_without_email(owner, jet_ski):
 
 @pytest.fixture
 def deliver_email(owner, sender, dispatch_outbox):
-    async def deliver(booking, kind):
+    async def send_and_read(booking, kind):
         await queue_email(owner, booking, kind)
         await dispatch_outbox()
         return [message for message in sender.messages if message.channel == "email"][-1]
 
-    return deliver
+    return send_and_read
 
 
 async def get_stored_email(owner, booking):

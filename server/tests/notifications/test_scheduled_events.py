@@ -80,14 +80,16 @@ async def test_deleted_booking_gets_no_push(owner, booking, list_texts_at, list_
 async def test_summary_counts_rentals_deliveries_and_unsigned_waivers(
     owner, jet_ski, list_texts_at
 ):
-    async def book(clock_time, **overrides):
+    async def create_booking_at(clock_time, **overrides):
         starts_at = get_iso_time(clock_time, NEXT_DATE)
         return await owner.create_booking(jet_ski, startsAt=starts_at, **overrides)
 
     zone = await owner.create_zone()
-    await book("09:00", delivery={"kind": "dropoff", "address": "1 Bay Rd", "zoneId": zone["id"]})
-    await book("12:00", riderCount=2)
-    await owner.post_json(f"/bookings/{(await book('15:00'))['id']}/cancel")
+    await create_booking_at(
+        "09:00", delivery={"kind": "dropoff", "address": "1 Bay Rd", "zoneId": zone["id"]}
+    )
+    await create_booking_at("12:00", riderCount=2)
+    await owner.post_json(f"/bookings/{(await create_booking_at('15:00'))['id']}/cancel")
     assert await list_texts_at("07:00", "morning_summary", NEXT_DATE) == [
         ("Today at the dock", "2 rentals, 1 delivery, 3 unsigned waivers.")
     ]

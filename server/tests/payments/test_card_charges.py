@@ -16,12 +16,12 @@ from tests.waivers.signing import sign_waiver
 
 @pytest.fixture
 def post_charge(owner, booking):
-    async def post(number=APPROVED_CARD_NUMBER, key="key-1"):
+    async def send_request(number=APPROVED_CARD_NUMBER, key="key-1"):
         body = {"amount": "55", "card": build_card(number)}
         url = f"/bookings/{booking['id']}/card-charges"
         return await owner.post(url, json=body, headers={"Idempotency-Key": key})
 
-    return post
+    return send_request
 
 
 async def test_approved_charge_pays_the_booking(post_charge):

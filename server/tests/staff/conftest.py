@@ -5,12 +5,12 @@ from tests.support.api import read_json
 
 @pytest.fixture
 def post_invitation(owner):
-    async def post(headers=None, **overrides):
+    async def send_request(headers=None, **overrides):
         address = {} if "phone" in overrides else {"email": "ivy@example.com"}
         body = {"name": "Ivy Invitee", "role": "staff", **address, **overrides}
         return await owner.post("/staff", json=body, headers=headers)
 
-    return post
+    return send_request
 
 
 @pytest.fixture

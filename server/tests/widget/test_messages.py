@@ -7,11 +7,11 @@ from tests.support.card_gateway import DECLINED_CARD_NUMBER
 
 @pytest.fixture
 def read_messages(sender, dispatch_outbox):
-    async def read(recipient):
+    async def dispatch_and_read(recipient):
         await dispatch_outbox()
         return [message for message in sender.messages if message.recipient == recipient]
 
-    return read
+    return dispatch_and_read
 
 
 async def test_unpaid_booking_sends_nothing(widget, owner, pending_booking, read_messages):
