@@ -1,10 +1,13 @@
+import re
+import unicodedata
 from collections.abc import Iterable
 
 from slipway.zones.models import DeliveryZone
 
 
 def normalize_postcode(postcode: str, country: str) -> str:
-    characters = "".join(filter(str.isalnum, postcode)).upper()
+    # A Japanese keyboard types full-width digits, and its hyphen key a letter, U+30FC.
+    characters = re.sub(r"[\W_\u30fc]", "", unicodedata.normalize("NFKC", postcode)).upper()
     is_zip_plus_four = country == "US" and len(characters) == 9 and characters.isdigit()
     return characters[:5] if is_zip_plus_four else characters
 

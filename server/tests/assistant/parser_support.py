@@ -17,16 +17,16 @@ FLEET_ITEMS = [
 ]
 
 
-def create_conversation(messages, is_owner=True):
-    return Conversation(messages, "Bay Rentals", "USD", LOCAL_NOW, FLEET_ITEMS, is_owner)
+def create_conversation(messages, is_owner=True, currency="USD"):
+    return Conversation(messages, "Bay Rentals", currency, LOCAL_NOW, FLEET_ITEMS, is_owner)
 
 
-def interpret_texts(*texts, is_owner=True):
+def interpret_texts(*texts, is_owner=True, currency="USD"):
     """Send `texts` in turn and return the interpretation of the last."""
     messages = []
     for text in texts:
         messages.append(ConversationMessage("user", text))
-        interpretation = interpret_conversation(create_conversation(messages, is_owner))
+        interpretation = interpret_conversation(create_conversation(messages, is_owner, currency))
         reply = interpretation.question if isinstance(interpretation, FollowUp) else "Done."
         messages.append(ConversationMessage("model", reply))
     return interpretation

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from babel.numbers import get_currency_precision
 from pydantic import ValidationError
 
 from slipway.adapters.assistant import AssistantTools, Conversation, ToolRefusedError
@@ -14,6 +15,7 @@ from slipway.assistant.parser.outcomes import (
     MissingValueError,
     UnrecognizedTextError,
 )
+from slipway.assistant.parser.quantities import remove_thousands_separators
 from slipway.assistant.parser.request import CommandRequest
 from slipway.assistant.parser.utterance import Utterance, normalize_text
 from slipway.assistant.parser.vocabulary import (
@@ -67,6 +69,9 @@ def interpret_conversation(conversation: Conversation) -> Interpretation:
     interpretation: Interpretation = ""
     for message in messages[first_index::2]:
         text = normalize_text(message.text)
+        # "12,000" has only one reading in a currency without decimals.
+        if get_currency_precision(conversation.currency) == 0:
+            text = remove_thousands_separators(text)
         if isinstance(interpretation, FollowUp):
             interpretation = interpret_answer(interpretation, text, conversation)
         else:

@@ -19,7 +19,7 @@ from slipway.assistant.tool_arguments import PresetArguments
 MARKED_AMOUNT = (
     r"(?:(?:to|at|for|is|are|be|costs?|costing|charge|now|(?:price|rate)(?: of)?) "
     r"|[@=] ?|(?<=[:,] )"
-    rf"|(?=[$€£¥]|\S+ (?:dollar|buck|euro|pound))){AMOUNT}"
+    rf"|(?=[$€£¥]|\S+ (?:dollar|buck|euro|pound|yen))){AMOUNT}"
 )
 
 

@@ -30,8 +30,11 @@ DIGITS = r"(?<![-−])(?<!\d[.,:])(?<!\s\.)[0-9]{1,9}(?:[.,][0-9]{1,3}){0,3}(?![
 NUMBER = rf"(?:{DIGITS}|{HUNDREDS}|{BELOW_HUNDRED})"
 QUANTITY = rf"(?:{NUMBER}|{'|'.join(QUANTITY_BY_PHRASE)})"
 
+THOUSANDS_OR_DECIMAL = re.compile(r"[1-9]\d{0,2}\.\d{3}")
+GROUPED_INTEGER = re.compile(r"(?<![\d.,-])[1-9]\d{0,2}(?:[.,]\d{3}){1,2}(?![.,-]?\d)")
+
 CURRENCY_SYMBOL = r"[$€£¥]"
-CURRENCY_WORD = r"dollars?|bucks?|euros?|pounds?|quid|usd|eur|gbp"
+CURRENCY_WORD = r"dollars?|bucks?|euros?|pounds?|quid|yen|円|usd|eur|gbp|jpy"
 AMOUNT = (
     rf"(?<![-−])(?:{CURRENCY_SYMBOL} ?)?(?P<amount>{NUMBER})"
     rf"(?: ?(?:{CURRENCY_SYMBOL}(?!\d)|{CURRENCY_WORD}))?"
@@ -56,14 +59,21 @@ def take_phrase(utterance: Utterance, table: Mapping[str, ValueT]) -> ValueT | N
     return next((value for pattern, value in table.items() if utterance.take(pattern)), None)
 
 
+def remove_thousands_separators(text: str) -> str:
+    return GROUPED_INTEGER.sub(lambda match: re.sub(r"[.,]", "", match[0]), text)
+
+
 def parse_number(text: str) -> Decimal:
     if text[0].isdigit():
+        ambiguity_error = CommandDeclinedError(
+            f"“{text}” could be read in more than one way. Write it like 1200 or 12.50."
+        )
+        if THOUSANDS_OR_DECIMAL.fullmatch(text):
+            raise ambiguity_error
         try:
             return Decimal(str(parse_typed_number(text)))
         except ValueError as error:
-            raise CommandDeclinedError(
-                f"“{text}” could be read in more than one way. Write it like 1200 or 12.50."
-            ) from error
+            raise ambiguity_error from error
     value = 0
     for word in re.split(r"[ -]", text.casefold()):
         value = max(value, 1) * 100 if word == "hundred" else value + VALUE_BY_WORD.get(word, 0)

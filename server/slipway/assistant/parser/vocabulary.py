@@ -74,7 +74,12 @@ PRICE_SIGN_BY_PHRASE = {
     r"lower|reduce|decrease|drop|cut|discount|down|off": -1,
 }
 
-CURRENCY_BY_PHRASE = {r"€|\beur(?:os?)?\b": "EUR", r"£|\b(?:gbp|quid)\b": "GBP", r"\busd\b": "USD"}
+CURRENCY_BY_PHRASE = {
+    r"€|\beur(?:os?)?\b": "EUR",
+    r"£|\b(?:gbp|quid)\b": "GBP",
+    r"\busd\b": "USD",
+    r"円|\b(?:yen|jpy)\b": "JPY",
+}
 
 POLITE_PREFIX = (
     r"(?:(?:hi|hey|hello|ok|okay|so|now|also|and|then|please|pls|just|let'?s|help me"
