@@ -1,4 +1,5 @@
 import { apiClient, type Schemas, unwrapResponse } from "../shared/api";
+import { setConventions } from "../shared/format";
 
 export type WidgetConfig = Schemas["WidgetConfig"];
 export type FleetItem = Schemas["WidgetFleetItem"];
@@ -17,6 +18,7 @@ export async function getCatalog() {
     unwrapResponse(apiClient.GET("/public/widgets/{widgetKey}", { params: { path } })),
     unwrapResponse(apiClient.GET("/public/widgets/{widgetKey}/fleet-items", { params: { path } })),
   ]);
+  setConventions(config.conventions);
   return { config, fleetItems };
 }
 

@@ -11,14 +11,20 @@ import phonenumbers
 from babel import Locale, dates, localedata, numbers
 from babel.core import get_global
 
+from slipway.core.schemas import ApiModel
+
 MINUS_SIGN = "−"
 INTERNATIONAL_ENGLISH = "en_001"
 
 
+def _get_main_language(country: str) -> str:
+    likely_locale: str = get_global("likely_subtags").get(f"und_{country}", "en")
+    return likely_locale.split("_")[0]
+
+
 def _find_regional_locale(country: str) -> Locale | None:
     """Return the English locale of `country`, or else the locale of its main language."""
-    likely_language = get_global("likely_subtags").get(f"und_{country}", "en").split("_")[0]
-    for language in ("en", likely_language):
+    for language in ("en", _get_main_language(country)):
         if localedata.exists(f"{language}_{country}"):
             return Locale(language, country)
     return None
@@ -43,6 +49,25 @@ def _get_date_locale(country: str) -> Locale:
 def _get_time_pattern(country: str) -> str:
     locale = _find_regional_locale(country) or _get_date_locale(country)
     return "HH:mm" if "H" in locale.time_formats["short"].pattern else "h:mm a"
+
+
+class RegionalConventions(ApiModel):
+    """What a web page needs to format as `RegionalFormatter` does. Locales are BCP 47 tags."""
+
+    number_locale: str
+    date_locale: str
+    has_meridiem: bool
+
+
+def get_regional_conventions(country: str) -> RegionalConventions:
+    """Browsers lack most regional English locales, such as en-DE, so these name common ones."""
+    is_regional = _get_number_locale(country).territory == country
+    is_month_first = _get_date_locale(country).date_formats["long"].pattern.startswith("M")
+    return RegionalConventions(
+        number_locale=f"{_get_main_language(country)}-{country}" if is_regional else "en-GB",
+        date_locale="en-US" if is_month_first else "en-GB",
+        has_meridiem="a" in _get_time_pattern(country),
+    )
 
 
 def format_duration(duration_minutes: int) -> str:

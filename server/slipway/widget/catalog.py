@@ -9,7 +9,7 @@ from sqlmodel import col
 
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.errors import InvalidFieldError, NotFoundError
-from slipway.core.formatting import RegionalFormatter
+from slipway.core.formatting import RegionalFormatter, get_regional_conventions
 from slipway.fleet.models import FleetItem
 from slipway.fleet.ordering import get_fleet_sort_key
 from slipway.widget.durations import list_priced_durations
@@ -75,6 +75,7 @@ async def build_config(context: BusinessContext) -> WidgetConfig:
         email=business.email,
         time_zone=business.time_zone,
         currency=business.currency,
+        conventions=get_regional_conventions(business.country),
         is_deposit_required=get_deposit_pct(context) > 0,
         cancellation_terms=business.cancellation_terms,
         today=today,

@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from slipway.bookings.models import BookingStatus
+from slipway.core.formatting import RegionalConventions
 from slipway.core.schemas import ApiModel
 from slipway.fleet.models import FleetItemType
 
@@ -24,6 +25,7 @@ class WidgetConfig(ApiModel):
     email: str | None
     time_zone: str
     currency: str
+    conventions: RegionalConventions
     is_deposit_required: bool
     cancellation_terms: str
     today: date
