@@ -4,8 +4,8 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.models import Booking
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import convert_to_utc
 from slipway.customers.models import Customer

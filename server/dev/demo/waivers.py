@@ -11,9 +11,9 @@ from sqlmodel import col
 
 from dev.demo.marina import FIRST_NAMES, LAST_NAMES
 from dev.demo.sample_images import draw_id_card, draw_signature
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.history import record_history
 from slipway.bookings.models import Booking
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import get_date_bounds
 from slipway.customers.models import Customer

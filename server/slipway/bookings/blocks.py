@@ -6,11 +6,8 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Executable,
-    Uuid,
-    any_,
     bindparam,
     case,
     false,
@@ -26,7 +23,7 @@ from slipway.bookings.models import OCCUPIED_RANGE, Booking, BookingLine
 from slipway.bookings.occupancy import Block
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import truncate_to_minute
-from slipway.core.queries import build_time_range
+from slipway.core.queries import build_time_range, match_ids
 from slipway.unavailability.models import UnavailabilityPeriod as Period
 
 LINE_STATE = col(BookingLine.state)
@@ -77,9 +74,7 @@ SELECT_PERIOD_BLOCKS = select(
 )
 SELECT_FLEET_BLOCKS: Executable = union_all(SELECT_LINE_BLOCKS, SELECT_PERIOD_BLOCKS)
 SELECT_ITEM_BLOCKS: Executable = union_all(
-    SELECT_LINE_BLOCKS.where(
-        col(BookingLine.fleet_item_id) == any_(bindparam("fleet_item_ids", type_=ARRAY(Uuid)))
-    ),
+    SELECT_LINE_BLOCKS.where(match_ids(col(BookingLine.fleet_item_id), "fleet_item_ids")),
     SELECT_PERIOD_BLOCKS,
 )
 

@@ -7,7 +7,7 @@ from slipway.core.context import BusinessContext
 from slipway.core.errors import InvalidFieldError
 from slipway.core.money import round_money
 from slipway.zones.models import DeliveryZone
-from slipway.zones.postcodes import index_zones_by_postcode, normalize_postcode
+from slipway.zones.service import find_zone_by_postcode
 
 
 async def select_zone(context: BusinessContext, request: DeliveryQuoteInput) -> DeliveryZone:
@@ -15,11 +15,8 @@ async def select_zone(context: BusinessContext, request: DeliveryQuoteInput) -> 
     chosen_zone = request.zone_id and await context.get_record(DeliveryZone, request.zone_id)
     if chosen_zone and context.staff_member:
         return chosen_zone
-    country = context.business.country
-    if request.postcode:
-        zones = index_zones_by_postcode(await context.list_records(DeliveryZone), country)
-        if zone := zones.get(normalize_postcode(request.postcode, country)):
-            return zone
+    if request.postcode and (zone := await find_zone_by_postcode(context, request.postcode)):
+        return zone
     if chosen_zone and not chosen_zone.postcodes:
         return chosen_zone
     if request.postcode:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime
 
 from slipway.bookings.history_models import ChangedField, FieldChange
-from slipway.bookings.models import Delivery
+from slipway.bookings.models import DELIVERY_LABELS, Delivery
 from slipway.bookings.planning import BookingPlan
 from slipway.bookings.responses import DeliveryResponse
 
@@ -31,8 +31,7 @@ def describe_change(
 def describe_delivery(delivery: Delivery | DeliveryResponse | None) -> str | None:
     if delivery is None:
         return None
-    kind_label = "Drop-off" if delivery.kind == "dropoff" else "Pickup"
-    return f"{kind_label}, {delivery.address}, {delivery.zone_name}"
+    return f"{DELIVERY_LABELS[delivery.kind]}, {delivery.address}, {delivery.zone_name}"
 
 
 def describe_plan_changes(plan: BookingPlan) -> Iterator[FieldChange]:

@@ -11,7 +11,12 @@ from sqlmodel import col
 from slipway.bookings.cancellation import close_booking
 from slipway.bookings.history import record_history
 from slipway.bookings.models import Booking
-from slipway.core.context import BusinessContext, match_tenant, open_business_context, open_context
+from slipway.core.context import (
+    BusinessContext,
+    fetch_rows,
+    match_tenant,
+    open_business_context,
+)
 from slipway.core.queries import inline_text
 from slipway.core.runtime import Runtime
 from slipway.payments.models import Payment
@@ -61,9 +66,8 @@ async def release_expired_bookings(
 
 
 async def release_all_expired_bookings(runtime: Runtime) -> None:
-    async with open_context(runtime) as context:
-        statement = select(col(Booking.business_id), col(Booking.id)).where(IS_EXPIRED)
-        rows = (await context.session.execute(statement, {"now": context.now})).all()
-    for business_id, booking_id in rows:
-        async with open_business_context(runtime, business_id) as business_context:
-            await release_expired_bookings(business_context, [booking_id])
+    statement = select(col(Booking.business_id), col(Booking.id)).where(IS_EXPIRED)
+    now = runtime.adapters.clock.get_time()
+    for business_id, booking_id in await fetch_rows(runtime, statement, now=now):
+        async with open_business_context(runtime, business_id) as context:
+            await release_expired_bookings(context, [booking_id])

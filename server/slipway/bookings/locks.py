@@ -3,12 +3,13 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 
 from slipway.bookings.models import Booking, BookingLine
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.errors import NotFoundError
+from slipway.core.queries import match_ids
 from slipway.fleet.models import FleetItem
 
 # Deleted fleet items are included, because stored lines may still name them.
@@ -16,7 +17,7 @@ SELECT_FLEET_ITEMS = (
     select(FleetItem)
     .where(
         match_tenant(FleetItem, include_deleted=True),
-        col(FleetItem.id) == any_(bindparam("fleet_item_ids", type_=ARRAY(Uuid))),
+        match_ids(col(FleetItem.id), "fleet_item_ids"),
     )
     .order_by(col(FleetItem.id))
 )

@@ -16,7 +16,11 @@ BookingLineState = Literal["reserved", "out", "returned", "cancelled"]
 DeliveryKind = Literal["pickup", "dropoff"]
 CancellationReason = Literal["cancelled_by_staff", "deposit_expired"]
 
+DELIVERY_LABELS: dict[DeliveryKind, str] = {"dropoff": "Drop-off", "pickup": "Pickup"}
+
 OPEN_STATUSES = ("pending", "confirmed", "checked_out")
+# Open, and not waiting for a deposit.
+CONFIRMED_STATUSES = ("confirmed", "checked_out")
 CANCELLED_STATUSES = ("cancelled", "no_show")
 
 # The time that a line keeps its fleet item, without the turnaround buffer. A line that is out

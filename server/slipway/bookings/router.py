@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -6,6 +7,7 @@ from slipway.accounts.dependencies import OwnerContext, StaffContext
 from slipway.bookings import cancellation, creation, editing, planning
 from slipway.bookings.details import list_range_details, read_booking_detail
 from slipway.bookings.history import list_history
+from slipway.bookings.idempotent_writes import write_booking_once
 from slipway.bookings.requests import (
     BookingCreate,
     BookingUpdate,
@@ -53,11 +55,10 @@ async def list_booking_details(
 async def create_booking(
     context: StaffContext, idempotency: Idempotency, body: BookingCreate
 ) -> BookingDetail:
-    async def write() -> BookingDetail:
-        booking = await creation.create_booking(context, body, body.source)
-        return await read_booking_detail(context, booking.id)
+    async def write() -> UUID:
+        return (await creation.create_booking(context, body, body.source)).id
 
-    return await idempotency.run_once(context, body, BookingDetail, write)
+    return await write_booking_once(context, idempotency, body, write)
 
 
 @router.post("/quote")
@@ -74,11 +75,11 @@ async def get_booking(context: StaffContext, booking_id: RecordId) -> BookingDet
 async def update_booking(
     context: StaffContext, idempotency: Idempotency, booking_id: RecordId, body: BookingUpdate
 ) -> BookingDetail:
-    async def write() -> BookingDetail:
+    async def write() -> UUID:
         await editing.edit_booking(context, booking_id, body)
-        return await read_booking_detail(context, booking_id)
+        return booking_id
 
-    return await idempotency.run_once(context, body, BookingDetail, write)
+    return await write_booking_once(context, idempotency, body, write)
 
 
 @router.delete("/{id}", status_code=204)

@@ -11,7 +11,6 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
-    func,
     literal_column,
     or_,
     select,
@@ -20,6 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_EMAIL, CUSTOMER_NAME, CUSTOMER_PHONE
 from slipway.bookings.models import Booking, BookingLine, Delivery
 from slipway.bookings.responses import BookingCustomer, BookingLineSummary, BookingSummary
 from slipway.core.context import BusinessContext, match_tenant
@@ -39,7 +39,6 @@ MAX_CUSTOMER_BOOKING_COUNT = 50
 SUMMARY_LIST = TypeAdapter(list[BookingSummary])
 OutLine = aliased(BookingLine, name="out_line")
 
-CUSTOMER_NAME = func.coalesce(Booking.contact_name, Customer.name)
 CUSTOMER = (
     select(
         build_json_object(
@@ -47,8 +46,8 @@ CUSTOMER = (
                 BookingCustomer,
                 Customer,
                 name=CUSTOMER_NAME,
-                phone=func.coalesce(Booking.contact_phone, Customer.phone),
-                email=func.coalesce(Booking.contact_email, Customer.email),
+                phone=CUSTOMER_PHONE,
+                email=CUSTOMER_EMAIL,
             )
         )
     )

@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import ARRAY, DateTime, Uuid, any_, bindparam, distinct, func, select, true
+from sqlalchemy import ARRAY, DateTime, bindparam, distinct, func, select, true
 from sqlmodel import col
 
 from slipway.bookings.blocks import OCCUPIED_FROM, OCCUPIED_UNTIL, match_occupied_range
@@ -15,6 +15,8 @@ from slipway.calendar.capacity import (
 from slipway.calendar.schemas import DayLoad
 from slipway.calendar.timelines import IS_NOT_EXPIRED
 from slipway.core.context import BusinessContext, match_tenant
+from slipway.core.dates import list_dates
+from slipway.core.queries import match_ids
 from slipway.fleet.models import FleetItem, FleetItemType
 from slipway.unavailability.periods import list_overlapping_periods
 
@@ -42,7 +44,7 @@ SELECT_DAY_TOTALS = (
 )
 FLEET_TOTALS = SELECT_DAY_TOTALS.lateral()
 ITEM_TOTALS = SELECT_DAY_TOTALS.where(
-    col(BookingLine.fleet_item_id) == any_(bindparam("fleet_item_ids", type_=ARRAY(Uuid)))
+    match_ids(col(BookingLine.fleet_item_id), "fleet_item_ids")
 ).lateral()
 SELECT_FLEET_TOTALS, SELECT_ITEM_TOTALS = (
     select(totals).join_from(DAYS, totals, true()).order_by(DAYS.c.position)
@@ -56,10 +58,7 @@ SELECT_FLEET_ITEMS = select(col(FleetItem.id), col(FleetItem.type), col(FleetIte
 async def list_day_loads(
     context: BusinessContext, start_date: date, end_date: date, item_type: FleetItemType | None
 ) -> list[DayLoad]:
-    days = [
-        build_business_day(context.business, start_date + timedelta(days=offset))
-        for offset in range((end_date - start_date).days + 1)
-    ]
+    days = [build_business_day(context.business, day) for day in list_dates(start_date, end_date)]
     statuses = {
         fleet_item_id: status
         for fleet_item_id, row_type, status in await context.execute(SELECT_FLEET_ITEMS)

@@ -14,9 +14,9 @@ from slipway.bookings.blocks import (
     OCCUPIED_UNTIL,
     match_occupied_range,
 )
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.expiry import IS_EXPIRED
 from slipway.bookings.models import Booking, BookingLine, Delivery
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.calendar.schemas import CalendarDay, CalendarWeek
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import get_date_bounds

@@ -8,7 +8,7 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Result, Select, and_, bindparam, select
+from sqlalchemy import ColumnElement, Executable, Result, Row, Select, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlmodel import col
 
@@ -152,3 +152,11 @@ async def open_business_context(
         business_context = bind_business(context, business)
         yield business_context
         await business_context.commit()
+
+
+async def fetch_rows(
+    runtime: Runtime, statement: Executable, **parameters: Any
+) -> list[Row[*tuple[Any, ...]]]:
+    """Read across businesses in a transaction of its own, as a job does to find its work."""
+    async with open_context(runtime) as context:
+        return list(await context.session.execute(statement, parameters))

@@ -37,3 +37,7 @@ def count_minutes(starts_at: datetime, ends_at: datetime) -> int:
 
 def truncate_to_minute(timestamp: datetime) -> datetime:
     return timestamp.replace(second=0, microsecond=0)
+
+
+def list_dates(start_date: date, end_date: date) -> list[date]:
+    return [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]

@@ -2,19 +2,25 @@
 
 from collections.abc import Iterable
 from typing import Any
+from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     ColumnExpressionArgument,
     Label,
     Numeric,
     Text,
+    Uuid,
+    any_,
+    bindparam,
     cast,
     func,
     literal_column,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Mapped
 from sqlmodel import SQLModel
 
 SqlExpression = ColumnExpressionArgument[Any]
@@ -55,3 +61,8 @@ def inline_text(constant: str) -> ColumnElement[str]:
 def build_time_range(starts_at: Any, ends_at: Any) -> ColumnElement[Any]:
     """The half-open range [starts_at, ends_at)."""
     return func.tstzrange(starts_at, ends_at)
+
+
+def match_ids(id_column: Mapped[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Binds a list as one array, so the prepared statement is the same for any length."""
+    return id_column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))

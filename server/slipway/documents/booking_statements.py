@@ -2,14 +2,13 @@
 
 from collections.abc import Iterator
 
-from slipway.bookings.models import CANCELLED_STATUSES, DeliveryKind
+from slipway.bookings.models import CANCELLED_STATUSES, DELIVERY_LABELS
 from slipway.bookings.responses import BookingDetail
 from slipway.core.context import BusinessContext
 from slipway.core.errors import ConflictError
 from slipway.documents.statement import BilledCustomer, ChargeItem, Charges, LedgerEntry, Statement
 from slipway.payments.models import RECEIVED_STATUSES, AdjustmentKind, PaymentMethod
 
-DELIVERY_LABELS: dict[DeliveryKind, str] = {"dropoff": "Drop-off", "pickup": "Pickup"}
 METHOD_LABELS: dict[PaymentMethod, str] = {
     "cash": "Cash",
     "card": "Card",

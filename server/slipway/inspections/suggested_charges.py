@@ -8,6 +8,7 @@ from slipway.bookings.pricing import calculate_hourly_price
 from slipway.business.models import Business
 from slipway.core.context import BusinessContext
 from slipway.core.money import MAX_AMOUNT, round_money
+from slipway.core.phrases import format_count
 from slipway.fleet.models import FleetItem
 from slipway.inspections.models import Inspection, SuggestedCharge, SuggestedChargeKind
 from slipway.payments.adjustments import add_adjustment
@@ -45,7 +46,7 @@ def suggest_charges(
         (
             "lost_item",
             business.lost_vest_fee * vest_count,
-            f"{vest_count} {'vest' if vest_count == 1 else 'vests'} not returned",
+            f"{format_count(vest_count, 'vest')} not returned",
         ),
     ]
     return [

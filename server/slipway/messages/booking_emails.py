@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_EMAIL
 from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.errors import NotFoundError
@@ -17,7 +18,7 @@ from slipway.outbox.queueing import enqueue_message
 SELECT_CONTACT = (
     select(
         col(Booking.customer_id),
-        func.coalesce(Booking.contact_email, Customer.email).label("email"),
+        CUSTOMER_EMAIL.label("email"),
     )
     .join_from(Booking, Customer)
     .where(match_tenant(Booking), col(Booking.id) == bindparam("booking_id"))

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import get_args
 
+from slipway.bookings.models import CONFIRMED_STATUSES
 from slipway.bookings.responses import BookingDetail
 from slipway.business.models import Business
 from slipway.core.formatting import RegionalFormatter
@@ -20,8 +21,8 @@ from slipway.messages.schemas import BookingEmailKind
 EMAIL_KINDS: tuple[str, ...] = get_args(BookingEmailKind)
 # Checked when staff queue a message and again when it is sent. Other kinds suit any status.
 ALLOWED_STATUSES = {
-    "confirmation": ("confirmed", "checked_out"),
-    "change": ("confirmed", "checked_out"),
+    "confirmation": CONFIRMED_STATUSES,
+    "change": CONFIRMED_STATUSES,
     "cancellation": ("cancelled",),
 }
 

@@ -7,15 +7,16 @@ The deduplication key makes parallel runs safe.
 from datetime import time, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from slipway.bookings.cancellation import NO_SHOW_DELAY
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.models import CANCELLED_STATUSES, OPEN_STATUSES, Booking, BookingLine
-from slipway.bookings.summaries import CUSTOMER_NAME, list_range_summaries
+from slipway.bookings.summaries import list_range_summaries
 from slipway.business.models import Business
-from slipway.core.context import BusinessContext, open_business_context, open_context
+from slipway.core.context import BusinessContext, fetch_rows, open_business_context
 from slipway.core.dates import convert_to_utc, get_local_date
 from slipway.core.queries import inline_text
 from slipway.core.runtime import Runtime
@@ -80,13 +81,6 @@ SELECT_NO_SHOWS = select_unpublished_bookings("no_show_due", Booking.starts_at).
     col(Booking.status) == inline_text("confirmed"),
     col(Booking.starts_at).between(bindparam("earliest_start"), bindparam("latest_start")),
 )
-
-
-async def fetch_rows(
-    runtime: Runtime, statement: Select[*tuple[Any, ...]], **parameters: Any
-) -> list[Row[*tuple[Any, ...]]]:
-    async with open_context(runtime) as context:
-        return list(await context.session.execute(statement, parameters))
 
 
 async def publish_overdue_returns(runtime: Runtime) -> None:

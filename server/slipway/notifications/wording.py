@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext
+from slipway.core.phrases import format_count
 
 ActionKind = Literal["booking_created", "waiver_signed", "check_in_flagged"]
 
@@ -31,10 +32,6 @@ def format_time(context: BusinessContext, timestamp: datetime) -> str:
     if local_time.date() == context.today:
         return text
     return f"{text} on {local_time:%a, %b} {local_time.day}"
-
-
-def format_count(count: int, singular: str, plural: str) -> str:
-    return f"{count} {singular if count == 1 else plural}"
 
 
 def describe_action(
@@ -68,8 +65,8 @@ def describe_no_show(
 
 def describe_day(rental_count: int, delivery_count: int, unsigned_waiver_count: int) -> EventText:
     counts = (
-        format_count(rental_count, "rental", "rentals"),
+        format_count(rental_count, "rental"),
         format_count(delivery_count, "delivery", "deliveries"),
-        format_count(unsigned_waiver_count, "unsigned waiver", "unsigned waivers"),
+        format_count(unsigned_waiver_count, "unsigned waiver"),
     )
     return EventText("Today at the dock", ", ".join(counts) + ".")

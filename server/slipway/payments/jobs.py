@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlmodel import col
 
-from slipway.core.context import BusinessContext, open_business_context, open_context
+from slipway.core.context import BusinessContext, fetch_rows, open_business_context
 from slipway.core.queries import inline_text
 from slipway.core.runtime import Runtime
 from slipway.payments.card_charges import settle_card_charge
@@ -26,17 +26,14 @@ async def settle_pending_rows(
     model: type[Payment] | type[Refund],
     settle: Callable[[BusinessContext, UUID], Awaitable[object]],
 ) -> None:
-    async with open_context(runtime) as context:
-        result = await context.session.execute(
-            select(col(model.business_id), col(model.id)).where(
-                col(model.status) == inline_text("pending"),
-                col(model.created_at) <= context.now - MIN_PENDING_AGE,
-            )
-        )
-    for business_id, record_id in result:
+    statement = select(col(model.business_id), col(model.id)).where(
+        col(model.status) == inline_text("pending"),
+        col(model.created_at) <= runtime.adapters.clock.get_time() - MIN_PENDING_AGE,
+    )
+    for business_id, record_id in await fetch_rows(runtime, statement):
         try:
-            async with open_business_context(runtime, business_id) as business_context:
-                await settle(business_context, record_id)
+            async with open_business_context(runtime, business_id) as context:
+                await settle(context, record_id)
         except Exception:
             logger.exception("could not settle %s with id=%s", model.__name__, record_id)
 

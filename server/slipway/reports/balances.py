@@ -5,8 +5,8 @@ from datetime import date
 from sqlalchemy import Executable, bindparam, func, literal_column, or_, select
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.models import Booking
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import get_date_bounds
 from slipway.core.money import round_money

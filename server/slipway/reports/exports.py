@@ -10,8 +10,8 @@ from sqlalchemy import Executable, Row, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_EMAIL, CUSTOMER_NAME, CUSTOMER_PHONE
 from slipway.bookings.models import Booking, BookingLine, Delivery
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.dates import get_date_bounds
 from slipway.core.formatting import RegionalFormatter
@@ -55,8 +55,8 @@ SELECT_BOOKINGS = (
         col(Booking.paid_amount),
         col(Booking.balance),
         CUSTOMER_NAME.label("customer_name"),
-        func.coalesce(Booking.contact_phone, Customer.phone).label("phone"),
-        func.coalesce(Booking.contact_email, Customer.email).label("email"),
+        CUSTOMER_PHONE.label("phone"),
+        CUSTOMER_EMAIL.label("email"),
         FLEET_ITEM_NAMES.label("fleet_item_names"),
         col(Delivery.zone_name),
     )

@@ -11,11 +11,11 @@ from slipway.bookings.models import Booking, BookingLine
 from slipway.business.hours import get_opening_range
 from slipway.business.models import Business
 from slipway.core.context import BusinessContext, match_tenant
-from slipway.core.dates import count_minutes, get_date_bounds
+from slipway.core.dates import count_minutes, get_date_bounds, list_dates
 from slipway.core.money import round_money
 from slipway.core.queries import build_time_range, inline_text
 from slipway.fleet.models import FleetItem
-from slipway.reports.periods import list_dates, match_period
+from slipway.reports.periods import match_period
 from slipway.reports.schemas import FleetItemUsage, FleetUsage
 
 # A line belongs to the period in which it took, or is due to take, its fleet item.

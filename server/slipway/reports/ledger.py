@@ -10,15 +10,15 @@ from uuid import UUID
 from sqlalchemy import ARRAY, DateTime, bindparam, func, select, union_all
 from sqlmodel import col
 
+from slipway.bookings.contacts import CUSTOMER_NAME
 from slipway.bookings.models import Booking
-from slipway.bookings.summaries import CUSTOMER_NAME
 from slipway.core.context import BusinessContext, match_tenant
-from slipway.core.dates import get_date_bounds
+from slipway.core.dates import get_date_bounds, list_dates
 from slipway.core.money import round_money
 from slipway.core.queries import inline_text
 from slipway.customers.models import Customer
 from slipway.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod, Refund
-from slipway.reports.periods import list_dates, match_period
+from slipway.reports.periods import match_period
 from slipway.reports.schemas import (
     BucketUnit,
     CashEntry,

@@ -1,4 +1,3 @@
-from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, and_, bindparam
@@ -10,7 +9,3 @@ MAX_REPORT_DAY_COUNT = 366
 def match_period(timestamp: Mapped[Any] | ColumnElement[Any]) -> ColumnElement[bool]:
     """Filter on the half-open interval bound as `starts_at` and `ends_at`."""
     return and_(timestamp >= bindparam("starts_at"), timestamp < bindparam("ends_at"))
-
-
-def list_dates(start_date: date, end_date: date) -> list[date]:
-    return [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]

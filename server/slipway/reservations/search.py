@@ -116,9 +116,10 @@ def select_candidates(term_count: int) -> Subquery:
 
 def rank_bookings(columns: Any) -> tuple[ColumnElement[Any], ...]:
     """The booking with the typed number, then the others by their distance from now."""
-    offset = columns.starts_at - bindparam("now", type_=DateTime(timezone=True))
+    now = bindparam("now", type_=DateTime(timezone=True))
+    distance = func.greatest(columns.starts_at - now, now - columns.starts_at)
     is_other_number = columns.number.is_distinct_from(bindparam("number"))
-    return is_other_number, func.greatest(offset, -offset), columns.number
+    return is_other_number, distance, columns.number
 
 
 @cache

@@ -1,7 +1,6 @@
 """Turns a template into the text that one party signs."""
 
 import re
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
@@ -10,6 +9,7 @@ from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext
 from slipway.core.dates import convert_to_utc
 from slipway.core.formatting import RegionalFormatter
+from slipway.core.phrases import join_words
 from slipway.waivers.form import list_fleet_items
 from slipway.waivers.placeholders import PlaceholderValues, fill_placeholders, validate_placeholders
 from slipway.waivers.requests import WaiverParty
@@ -52,23 +52,19 @@ def fill_template(version: int, text: str, values: PlaceholderValues) -> FilledT
     return FilledTemplate(version, fill_placeholders(text, values), parse_blocks(text, values))
 
 
-def join_names(names: Sequence[str]) -> str:
-    return " and ".join(filter(None, [", ".join(names[:-1]), *names[-1:]]))
-
-
 def build_placeholder_values(
     context: BusinessContext, booking: Booking, fleet_item_names: list[str], party: WaiverParty
 ) -> PlaceholderValues:
     formatter = RegionalFormatter.for_business(context.business)
     rider_name = party.signer.name
     if party.minors:
-        minor_names = join_names([minor.name for minor in party.minors])
+        minor_names = join_words([minor.name for minor in party.minors])
         role = "also as guardian" if party.is_signer_riding else "as guardian"
         rider_name += f" ({role} of {minor_names})"
     return PlaceholderValues(
         business_name=context.business.name,
         rider_name=rider_name,
-        craft=join_names(fleet_item_names),
+        craft=join_words(fleet_item_names),
         rental_date=formatter.format_date(booking.starts_at),
         rental_time=formatter.format_time_range(booking.starts_at, booking.ends_at),
         booking_number=f"#{booking.number}",

@@ -12,13 +12,14 @@ from slipway.bookings.models import Booking
 from slipway.core.context import BusinessContext
 from slipway.core.errors import ConflictError, InvalidFieldError
 from slipway.core.idempotency import IdempotentWrite
+from slipway.core.phrases import join_words
 from slipway.documents.branding import load_letterhead
 from slipway.media.lookup import require_media_keys
 from slipway.media.storage import read_media, store_media
 from slipway.notifications.publishing import publish_event
 from slipway.payments.gateway import format_card_label, save_card
 from slipway.payments.requests import CardInput
-from slipway.waivers.agreement import FilledTemplate, join_names, prepare_agreement
+from slipway.waivers.agreement import FilledTemplate, prepare_agreement
 from slipway.waivers.copies import SIGNER_COPY_LIFETIME, build_copy_url
 from slipway.waivers.form import read_card_requirement, read_waiver_form, require_open_booking
 from slipway.waivers.models import Waiver
@@ -143,7 +144,7 @@ async def sign_waiver(
         waivers[0].card_label = format_card_label(saved_card)
         waivers[0].cardholder_name = request.card.holder_name
     rider_names = [waiver.rider_name for waiver in waivers]
-    await publish_event(context, "waiver_signed", booking, join_names(rider_names))
+    await publish_event(context, "waiver_signed", booking, join_words(rider_names))
     return WaiverConfirmation(
         rider_names=rider_names,
         copy_url=build_copy_url(context, waivers[0].id, SIGNER_COPY_LIFETIME),

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlmodel import col
 
 from slipway.core.context import BusinessContext, match_tenant
 from slipway.core.errors import InvalidFieldError, NotFoundError
 from slipway.core.formatting import RegionalFormatter, get_regional_conventions
+from slipway.core.queries import match_ids
 from slipway.fleet.models import FleetItem
 from slipway.fleet.ordering import get_fleet_sort_key
 from slipway.widget.durations import list_priced_durations
@@ -26,7 +27,7 @@ SELECT_LISTED_ITEMS = select(FleetItem).where(
     match_tenant(FleetItem), col(FleetItem.status) == "active", col(FleetItem.show_online)
 )
 SELECT_LISTED_ITEMS_BY_ID = SELECT_LISTED_ITEMS.where(
-    col(FleetItem.id) == any_(bindparam("fleet_item_ids", type_=ARRAY(Uuid)))
+    match_ids(col(FleetItem.id), "fleet_item_ids")
 )
 
 

@@ -5,6 +5,7 @@ from math import ceil
 from uuid import UUID
 
 from slipway.bookings.details import read_booking_detail
+from slipway.bookings.models import CONFIRMED_STATUSES
 from slipway.core.context import BusinessContext
 from slipway.core.tokens import issue_token, read_token_subject
 from slipway.waivers.links import build_waiver_url
@@ -35,7 +36,7 @@ async def read_online_booking_detail(
             status, expires_in_seconds = "cancelled", None
 
     token_lifetime = booking.ends_at + TOKEN_LIFETIME_AFTER_RENTAL - context.now
-    is_signable = status in ("confirmed", "checked_out")
+    is_signable = status in CONFIRMED_STATUSES
     deposit_amount = min(online_booking.deposit_amount, booking.total)
     return OnlineBookingDetail(
         id=booking.id,

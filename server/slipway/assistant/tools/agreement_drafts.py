@@ -4,7 +4,8 @@ from slipway.adapters.assistant import ToolRefusedError, ToolResult
 from slipway.assistant.schemas import AgreementChange
 from slipway.assistant.tool_arguments import ProposeAgreement
 from slipway.assistant.tools.turn import Turn
-from slipway.assistant.tools.wording import TYPE_PLURALS, join_words
+from slipway.assistant.tools.wording import TYPE_PLURALS
+from slipway.core.phrases import join_words
 from slipway.fleet.models import FleetItemType
 from slipway.waivers.agreement import preview_template
 from slipway.waivers.default_template import DEFAULT_TEMPLATE_TEXT

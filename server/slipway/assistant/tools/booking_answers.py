@@ -14,8 +14,13 @@ from slipway.assistant.tool_arguments import (
     Period,
 )
 from slipway.assistant.tools.turn import MAX_LINK_COUNT, Turn
-from slipway.assistant.tools.wording import format_count, join_words
-from slipway.bookings.models import CANCELLED_STATUSES, Booking, BookingLine, BookingStatus
+from slipway.bookings.models import (
+    CANCELLED_STATUSES,
+    CONFIRMED_STATUSES,
+    Booking,
+    BookingLine,
+    BookingStatus,
+)
 from slipway.bookings.responses import BookingLineSummary, BookingSummary
 from slipway.bookings.summaries import (
     MATCH_RANGE,
@@ -28,6 +33,7 @@ from slipway.bookings.summaries import (
 from slipway.core.context import match_tenant
 from slipway.core.dates import count_minutes, get_local_date
 from slipway.core.formatting import format_duration
+from slipway.core.phrases import format_count, join_words
 from slipway.core.search import match_search
 from slipway.customers.models import Customer
 
@@ -132,7 +138,7 @@ async def list_unsigned_waivers(turn: Turn, arguments: ListUnsignedWaivers) -> T
     bookings, count = await fetch_period_bookings(
         turn,
         arguments,
-        col(Booking.status).in_(("confirmed", "checked_out")),
+        col(Booking.status).in_(CONFIRMED_STATUSES),
         col(Booking.signed_waiver_count) < col(Booking.rider_count),
     )
     period = turn.format_period(arguments)

@@ -8,8 +8,8 @@ from slipway.adapters.assistant import ToolRefusedError, ToolResult
 from slipway.assistant import tool_arguments as tool
 from slipway.assistant.schemas import FleetItemChange, ProposedFleetItem
 from slipway.assistant.tools.turn import Turn
-from slipway.assistant.tools.wording import format_count, join_words
 from slipway.core.money import normalize_amount, round_money
+from slipway.core.phrases import format_count, join_words
 from slipway.fleet.models import FleetItemType, PricePreset
 from slipway.fleet.schemas import FleetItemCreate, FleetItemResponse, FleetItemUpdate
 from slipway.fleet.service import MAX_FLEET_ITEM_COUNT, generate_numbered_names

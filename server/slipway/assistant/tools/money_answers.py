@@ -2,7 +2,7 @@ from slipway.adapters.assistant import ToolRefusedError, ToolResult
 from slipway.assistant.schemas import BookingLink
 from slipway.assistant.tool_arguments import ListOutstandingBalances, SummarizePayments
 from slipway.assistant.tools.turn import MAX_LINK_COUNT, Turn
-from slipway.assistant.tools.wording import format_count
+from slipway.core.phrases import format_count
 from slipway.reports.balances import list_outstanding_balances
 from slipway.reports.ledger import summarize_ledger
 

@@ -4,9 +4,10 @@ from uuid import UUID
 from slipway.adapters.assistant import ToolRefusedError, ToolResult
 from slipway.assistant.schemas import BookingLink, Proposal
 from slipway.assistant.tool_arguments import FleetSelection, Period
-from slipway.assistant.tools.wording import TYPE_PLURALS, format_period, join_words
+from slipway.assistant.tools.wording import TYPE_PLURALS, format_period
 from slipway.core.context import BusinessContext
 from slipway.core.formatting import RegionalFormatter
+from slipway.core.phrases import join_words
 from slipway.fleet.schemas import FleetItemResponse
 
 MAX_LINK_COUNT = 30

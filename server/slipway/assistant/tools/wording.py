@@ -1,6 +1,5 @@
 """Phrases that several tools' answers share."""
 
-from collections.abc import Sequence
 from datetime import date
 
 from slipway.core.formatting import RegionalFormatter
@@ -14,16 +13,6 @@ TYPE_PLURALS: dict[FleetItemType, str] = {
     "other": "other craft",
 }
 DAY_NAMES_BY_OFFSET = {-1: "yesterday", 0: "today", 1: "tomorrow"}
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
-
-
-def join_words(words: Sequence[str], conjunction: str = "and") -> str:
-    if len(words) < 2:
-        return "".join(words)
-    return f"{', '.join(words[:-1])} {conjunction} {words[-1]}"
 
 
 def format_period(
