@@ -4,7 +4,8 @@ from email.message import EmailMessage
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-from faults.processes import HOST, find_free_port
+from dev.ports import find_free_port
+from faults.processes import HOST
 
 
 class MailServer:

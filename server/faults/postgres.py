@@ -9,7 +9,8 @@ from pathlib import Path
 from secrets import token_hex
 from tempfile import TemporaryDirectory
 
-from faults.processes import HOST, find_free_port
+from dev.ports import find_free_port
+from faults.processes import HOST
 
 # PostgreSQL refuses to run as root.
 OS_USER = "postgres" if os.geteuid() == 0 else None

@@ -1,7 +1,6 @@
 """Child processes on loopback ports."""
 
 import asyncio
-import socket
 import subprocess
 import sys
 from collections.abc import Awaitable, Callable, Mapping, Sequence
@@ -12,14 +11,10 @@ from time import monotonic
 import httpx
 
 from dev.databases import SERVER_DIRECTORY
+from dev.ports import find_free_port
 
 HOST = "127.0.0.1"
 START_TIMEOUT_SECONDS = 60
-
-
-def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        return int(listener.getsockname()[1])
 
 
 async def wait_until(
