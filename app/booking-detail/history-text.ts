@@ -4,6 +4,7 @@ import type { IconName, Tone } from "@/components/ui";
 import type { FieldChange, HistoryEntryResponse } from "@/lib/api/schema";
 import type { Formatters } from "@/lib/formatters";
 import { ADJUSTMENT_KIND_LABELS, PAYMENT_METHOD_LABELS } from "@/lib/payment-labels";
+import { joinDetails } from "@/lib/text";
 import { formatDuration } from "@/lib/time";
 
 interface EntryStyle {
@@ -96,7 +97,7 @@ export function describeEntryDetails(
     category && CATEGORY_LABELS[category],
   ];
   return [
-    summary.filter(Boolean).join(" · "),
+    joinDetails(...summary),
     ...changes.map((change) => describeChange(change, formatters)),
     reason ? `“${reason}”` : "",
   ].filter(Boolean);

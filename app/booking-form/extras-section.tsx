@@ -17,13 +17,12 @@ import { useDeliveryZonesQuery } from "@/hooks/use-delivery-zones";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { DeliveryResponse } from "@/lib/api/schema";
 import { DELIVERY_KIND_LABELS } from "@/lib/booking-text";
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 
 import { useFormValue, type BookingFormValues } from "./form-values";
 import { getRiderCount } from "./requests";
 import { useDeliveryZone } from "./use-delivery-zone";
 
-const MAX_NOTE_LENGTH = 2000;
-const MAX_ADDRESS_LENGTH = 200;
 const MAX_POSTCODE_LENGTH = 20;
 
 const KIND_OPTIONS = (["dropoff", "pickup"] as const).map((value) => ({
@@ -72,7 +71,7 @@ export function ExtrasSection({ maxRiderCount, storedDelivery }: ExtrasSectionPr
         label="Note for the dock"
         placeholder="Optional"
         multiline
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_LONG_TEXT_LENGTH}
       />
     </>
   );
@@ -136,7 +135,7 @@ function DeliveryFields({ storedDelivery }: Pick<ExtrasSectionProps, "storedDeli
         hint={KIND_HINTS[kind]}
         autoCapitalize="words"
         autoComplete="off"
-        maxLength={MAX_ADDRESS_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="next"
         onSubmitEditing={() => setFocus("postcode")}
       />

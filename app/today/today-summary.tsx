@@ -4,6 +4,7 @@ import { HeaderCard, Icon, StatRow, Text, Touchable } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+import { joinDetails } from "@/lib/text";
 
 import type { TodayGroups } from "./today-rows";
 
@@ -45,12 +46,10 @@ function AttentionStrip({
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = overdue.length > 0 ? "error" : "warning";
-  const text = [
+  const text = joinDetails(
     overdue.length > 0 && `${overdue.length} overdue`,
     flagged.length > 0 && `${flagged.length} to review`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   if (!text) return null;
   return (
     <Touchable

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button, ListGroup, Row, SectionTitle } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import type { BookingDetail } from "@/lib/api/schema";
+import { isBookingOpen } from "@/lib/booking-status";
 import { countMissingWaivers, describeSignedCount } from "@/lib/waivers/messages";
 
 import { LinkQrSheet } from "./link-qr-sheet";
@@ -12,14 +13,13 @@ import { UnsignedRow, WaiverRow } from "./rider-rows";
 import { SendLinkSheet } from "./send-link-sheet";
 import { listSignedRiders } from "./signed-riders";
 
-const OPEN_STATUSES: BookingDetail["status"][] = ["pending", "confirmed", "checked_out"];
 /** More unsigned riders than this share one row. */
 const MAX_UNSIGNED_ROW_COUNT = 3;
 
 export function BookingWaiversCard({ booking }: { booking: BookingDetail }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<"send" | "qr" | null>(null);
-  const isOpen = OPEN_STATUSES.includes(booking.status);
+  const isOpen = isBookingOpen(booking);
   if (!isOpen && booking.waivers.length === 0) return null;
 
   const signedRiders = listSignedRiders(booking);

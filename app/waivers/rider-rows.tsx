@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Icon, ListRow, Row, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { WaiverSummary } from "@/lib/api/schema";
+import { joinDetails } from "@/lib/text";
 
 export function UnsignedRow({ title, status }: { title: string; status: string }) {
   return (
@@ -26,9 +27,10 @@ export function WaiverRow({ waiver, isCounted }: { waiver: WaiverSummary; isCoun
   const uncountedIcon = isVoid ? "cancel" : "check-decagram-outline";
   const uncountedStatus = isVoid ? "Void" : "Signed again";
   const status = isCounted ? `Signed ${formatDate(waiver.signedAt, "short")}` : uncountedStatus;
-  const subtitle = [waiver.guardianName && `By ${waiver.guardianName}`, !isVoid && waiver.cardLabel]
-    .filter(Boolean)
-    .join(" · ");
+  const subtitle = joinDetails(
+    waiver.guardianName && `By ${waiver.guardianName}`,
+    !isVoid && waiver.cardLabel,
+  );
   return (
     <ListRow
       leading={

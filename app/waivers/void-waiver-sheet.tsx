@@ -4,6 +4,7 @@ import { Banner, Button, Sheet, showToast, Text, TextField } from "@/components/
 import { useVoidWaiverMutation } from "@/hooks/use-waivers";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import type { WaiverResponse } from "@/lib/api/schema";
+import { MAX_SHORT_TEXT_LENGTH } from "@/lib/form-schemas";
 
 interface VoidWaiverSheetProps {
   waiver: WaiverResponse;
@@ -44,7 +45,7 @@ function VoidForm({ waiver, onClose }: Omit<VoidWaiverSheetProps, "isOpen">) {
       </Text>
       <TextField
         label="Reason"
-        maxLength={200}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         value={reason}
         error={hasSubmitted && !reason.trim() ? "Enter a reason." : undefined}
         onChangeText={setReason}

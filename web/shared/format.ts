@@ -60,8 +60,3 @@ export function formatDuration(durationMinutes: number): string {
   const minutes = durationMinutes % 60;
   return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(" ");
 }
-
-/** "1 rider", "3 riders" */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}

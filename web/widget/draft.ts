@@ -83,9 +83,7 @@ export function getRiderCount(draft: Draft, fleetItems: { capacity: number }[]):
 }
 
 /** The zone selector of `delivery`, or undefined while it is off or incomplete. */
-export function getDeliveryArea(
-  delivery: DeliveryDraft,
-): Schemas["WidgetDeliveryArea"] | undefined {
+function getDeliveryArea(delivery: DeliveryDraft): Schemas["WidgetDeliveryArea"] | undefined {
   if (!delivery.isEnabled) return undefined;
   if (delivery.zoneId) return { zoneId: delivery.zoneId };
   return delivery.postcode.trim() ? { postcode: delivery.postcode } : undefined;

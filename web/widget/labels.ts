@@ -1,4 +1,4 @@
-import { formatCount } from "../shared/format";
+import { formatCount } from "../../lib/text";
 import type { FleetItem } from "./api";
 
 export const TYPE_LABELS: Record<FleetItem["type"], { singular: string; plural: string }> = {

@@ -4,6 +4,7 @@ import { Badge, Button, ListGroup, ListRow, QueryState, Row, Sheet } from "@/com
 import { useFormatters } from "@/hooks/use-formatters";
 import { useWaiverTemplateVersionsQuery } from "@/hooks/use-waiver-template";
 import type { WaiverTemplateVersion } from "@/lib/api/schema";
+import { joinDetails } from "@/lib/text";
 
 import { TemplatePreview } from "./template-preview";
 
@@ -28,7 +29,7 @@ function VersionList({ onRestore }: Pick<VersionsSheetProps, "onRestore">) {
 
   function describeOrigin({ createdAt, staffName }: WaiverTemplateVersion): string {
     if (!createdAt) return "Slipway’s standard text";
-    return [formatDate(createdAt, "full"), staffName].filter(Boolean).join(" · ");
+    return joinDetails(formatDate(createdAt, "full"), staffName);
   }
 
   if (openVersion) {

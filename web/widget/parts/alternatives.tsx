@@ -1,7 +1,8 @@
+import { formatCount } from "../../../lib/text";
 import { Button } from "../../shared/button";
 import { Card } from "../../shared/card";
 import { FleetIcon } from "../../shared/fleet-icon";
-import { formatCount, formatDate, formatTime } from "../../shared/format";
+import { formatDate, formatTime } from "../../shared/format";
 import { Icon } from "../../shared/icon";
 import { calendarIcon, chevronRightIcon } from "../../shared/icons";
 import { Skeleton } from "../../shared/skeleton";

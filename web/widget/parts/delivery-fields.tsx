@@ -41,7 +41,7 @@ export function DeliveryFields({
   const namedZones = deliveryZones.filter((zone) => !zone.hasPostcodes);
   const hasPostcodeZones = namedZones.length < deliveryZones.length;
   const usesPostcode = hasPostcodeZones && !value.zoneId;
-  const update = (changes: Partial<DeliveryDraft>) => onChange({ ...value, ...changes });
+  const updateDelivery = (changes: Partial<DeliveryDraft>) => onChange({ ...value, ...changes });
   const describeZone = (name: string, fee: string) => `${name} · ${formatMoney(fee, currency)}`;
 
   return (
@@ -50,7 +50,7 @@ export function DeliveryFields({
         label="Add delivery"
         icon={truckIcon}
         isChecked={value.isEnabled}
-        onChange={(isEnabled) => update({ isEnabled })}
+        onChange={(isEnabled) => updateDelivery({ isEnabled })}
       />
       {value.isEnabled && (
         <div className="stack delivery-fields">
@@ -58,7 +58,7 @@ export function DeliveryFields({
             label="Kind of delivery"
             options={KIND_OPTIONS}
             value={value.kind}
-            onChange={(kind) => update({ kind })}
+            onChange={(kind) => updateDelivery({ kind })}
           />
           <TextField
             label="Address"
@@ -67,14 +67,14 @@ export function DeliveryFields({
             hint={KIND_HINTS[value.kind]}
             value={value.address}
             error={errors.address}
-            onChange={(address) => update({ address })}
+            onChange={(address) => updateDelivery({ address })}
           />
           {namedZones.length > 0 && (
             <SelectField
               label="Area"
               value={value.zoneId}
               error={usesPostcode ? undefined : errors.area}
-              onChange={(zoneId) => update({ zoneId })}
+              onChange={(zoneId) => updateDelivery({ zoneId })}
               options={[
                 { value: "", label: hasPostcodeZones ? "Find by postcode" : "Choose an area" },
                 ...namedZones.map((zone) => ({
@@ -97,7 +97,7 @@ export function DeliveryFields({
               }
               value={value.postcode}
               error={errors.area}
-              onChange={(postcode) => update({ postcode })}
+              onChange={(postcode) => updateDelivery({ postcode })}
               onBlur={onPostcodeBlur}
             />
           )}

@@ -1,13 +1,8 @@
 import type { ComponentChildren } from "preact";
 
+import { formatCount } from "../../../lib/text";
 import { FleetIcon } from "../../shared/fleet-icon";
-import {
-  formatCount,
-  formatDay,
-  formatMoney,
-  formatTime,
-  formatTimeZone,
-} from "../../shared/format";
+import { formatDay, formatMoney, formatTime, formatTimeZone } from "../../shared/format";
 import type { Quote, WidgetConfig } from "../api";
 
 type PriceSummaryProps = {

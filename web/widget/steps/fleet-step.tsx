@@ -1,8 +1,8 @@
 import { useState } from "preact/hooks";
 
+import { formatCount } from "../../../lib/text";
 import { Button } from "../../shared/button";
 import { ChipGroup } from "../../shared/chip-group";
-import { formatCount } from "../../shared/format";
 import { calendarIcon } from "../../shared/icons";
 import { MessageState } from "../../shared/message-state";
 import { PageContent, PageForm } from "../../shared/page";
