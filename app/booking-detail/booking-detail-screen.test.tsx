@@ -116,6 +116,17 @@ it.each([
   ]);
 });
 
+it("says which craft offered for a swap is overdue", async () => {
+  const dueBackAt = "2027-06-12T14:30:00Z";
+  mockApi.GET("/fleet-items", [buildFleetItem({ id: "cruiser", name: "VX Cruiser", dueBackAt })]);
+  mockApi.GET("/availability", [buildAvailability("cruiser")]);
+  const { pressButton } = await renderDetail();
+
+  await pressButton("Swap Spark 1");
+
+  expect(await screen.findByText("Overdue, not back yet")).toBeOnTheScreen();
+});
+
 it("cancels without a fee by default and says what becomes credit", async () => {
   const cancelBooking = mockApi.POST(
     "/bookings/{id}/cancel",

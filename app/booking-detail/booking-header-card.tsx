@@ -40,19 +40,24 @@ export function BookingHeaderCard({ booking }: { booking: BookingDetail }) {
   const buttonProps = { variant: "tonal", size: "small", style: styles.button } as const;
   return (
     <HeaderCard>
-      <Row align="flex-start">
-        <Touchable
-          label={`Open customer ${customer.name}`}
-          style={styles.customer}
-          onPress={() => navigation.navigate("CustomerDetail", { customerId: booking.customerId })}
-        >
-          <Text variant="heading">{customer.name}</Text>
-          <Text variant="caption" color="muted">
-            {date} · {BOOKING_SOURCE_LABELS[booking.source]}
-          </Text>
-        </Touchable>
-        <Badge {...getBookingStatusLabel(booking, now)} />
-      </Row>
+      <Column>
+        <Row align="flex-start">
+          <Touchable
+            label={`Open customer ${customer.name}`}
+            style={styles.customer}
+            hitSlop={spacing.md}
+            onPress={() =>
+              navigation.navigate("CustomerDetail", { customerId: booking.customerId })
+            }
+          >
+            <Text variant="heading">{customer.name}</Text>
+          </Touchable>
+          <Badge {...getBookingStatusLabel(booking, now)} />
+        </Row>
+        <Text variant="caption" color="muted">
+          {date} · {BOOKING_SOURCE_LABELS[booking.source]}
+        </Text>
+      </Column>
       <TimeTrack startsAt={startsAt} endsAt={booking.endsAt} />
       <Row>
         <Button

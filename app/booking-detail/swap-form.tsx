@@ -16,7 +16,9 @@ import {
 import { useAvailabilityQuery } from "@/hooks/use-availability";
 import { useFleetItemsQuery, type FleetItem } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
 import type { BookingDetail, BookingLineDetail } from "@/lib/api/schema";
+import { isFleetItemOverdue, sortOverdueLast } from "@/lib/fleet-item-overdue";
 import { FLEET_ITEM_TYPE_LABELS, FLEET_ITEM_TYPES } from "@/lib/fleet-item-types";
 import { compareAmounts } from "@/lib/money";
 import { formatCount } from "@/lib/text";
@@ -46,6 +48,7 @@ function CandidateList({
   onSelect,
 }: SwapFormProps & { onSelect: (candidate: Candidate) => void }) {
   const { formatMoney } = useFormatters();
+  const now = useNow();
   const fleetQuery = useFleetItemsQuery();
   const availabilityQuery = useAvailabilityQuery({
     startsAt: line.startsAt,
@@ -68,12 +71,16 @@ function CandidateList({
       <Fragment key={type}>
         <SectionTitle title={FLEET_ITEM_TYPE_LABELS[type].plural} />
         <ListGroup>
-          {candidatesOfType.map((candidate) => (
+          {sortOverdueLast(candidatesOfType, now).map((candidate) => (
             <ListRow
               key={candidate.id}
               leading={<CraftTile type={type} size={36} />}
               title={candidate.name}
-              subtitle={`Up to ${formatCount(candidate.capacity, "rider")}`}
+              subtitle={
+                isFleetItemOverdue(candidate, now)
+                  ? "Overdue, not back yet"
+                  : `Up to ${formatCount(candidate.capacity, "rider")}`
+              }
               value={formatMoney(candidate.price)}
               onPress={() => onSelect(candidate)}
             />

@@ -4,11 +4,14 @@ import type { Formatters } from "@/lib/formatters";
 /** A craft tile's caption: the price, or when the item is free after `startsAt`. */
 export function describeAvailability(
   { status, price, nextFreeAt }: FleetItemAvailability,
-  startsAt: string,
+  { startsAt, isOverdue }: { startsAt: string; isOverdue: boolean },
   formatters: Formatters,
 ): string {
   const { formatDate, formatMoney, formatTime, toIsoDate } = formatters;
-  if (status === "free") return formatMoney(price, { trimZeros: true });
+  if (status === "free") {
+    const priceText = formatMoney(price, { trimZeros: true });
+    return isOverdue ? `${priceText} · still out` : priceText;
+  }
   if (status === "overdue") return "Still out";
   if (status === "maintenance") return "Maintenance";
   if (!nextFreeAt) return status === "closed" ? "Closed" : "Booked";

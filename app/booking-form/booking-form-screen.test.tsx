@@ -220,3 +220,17 @@ it("leads an owner without a fleet to the first craft", async () => {
 
   expect(getCurrentRoute().name).toBe("FleetItemForm");
 });
+
+it("marks an overdue craft that is bookable later today, and picks it last", async () => {
+  const dueBackAt = "2027-06-12T14:30:00Z";
+  mockApi.GET(
+    "/fleet-items",
+    FLEET_ITEMS.map((item) => (item.id === "kayak-1" ? { ...item, dueBackAt } : item)),
+  );
+  const { pressButton } = await renderBookingForm({ startsAt: "2027-06-12T18:00:00Z" });
+
+  await pressButton("Kayaks");
+  await pressButton("4 kayaks");
+
+  expect(screen.getByRole("checkbox", { name: /^Kayak 1, .* still out$/ })).not.toBeChecked();
+});

@@ -7,7 +7,9 @@ import { spacing } from "@/constants/theme";
 import { useAvailabilityQuery } from "@/hooks/use-availability";
 import type { FleetItem } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useNow } from "@/hooks/use-now";
 import type { BookingConflict } from "@/lib/api/schema";
+import { isFleetItemOverdue, sortOverdueLast } from "@/lib/fleet-item-overdue";
 import {
   FLEET_ITEM_TYPE_LABELS,
   FLEET_ITEM_TYPES,
@@ -44,6 +46,7 @@ export function FleetGrid({
   onSelectBusy,
 }: FleetGridProps) {
   const formatters = useFormatters();
+  const now = useNow();
   const {
     getValues,
     formState: { defaultValues },
@@ -58,7 +61,9 @@ export function FleetGrid({
     if (types.length > 1 && fleetItems.length <= MAX_UNFILTERED_COUNT) return undefined;
     return fleetItems.find(({ id }) => id === lines[0]?.fleetItemId)?.type ?? types[0];
   });
-  const visibleItems = fleetItems.filter((item) => !typeFilter || item.type === typeFilter);
+  const itemsOfType = fleetItems.filter((item) => !typeFilter || item.type === typeFilter);
+  const startsToday = formatters.toIsoDate(startsAt) === formatters.toIsoDate(now);
+  const visibleItems = startsToday ? sortOverdueLast(itemsOfType, now) : itemsOfType;
   const visibleIds = visibleItems.map(({ id }) => id);
   const freeIds = visibleIds.filter((id) => availability?.get(id)?.status === "free");
   const orderedItems = [...visibleItems].sort(
@@ -135,7 +140,8 @@ export function FleetGrid({
           if (availabilityQuery.isLoading) return <FleetTileSkeleton key={fleetItem.id} />;
           const entry = availability?.get(fleetItem.id);
           const line = lines.find(({ fleetItemId }) => fleetItemId === fleetItem.id);
-          const caption = entry && describeAvailability(entry, startsAt, formatters);
+          const isOverdue = startsToday && isFleetItemOverdue(fleetItem, now);
+          const caption = entry && describeAvailability(entry, { startsAt, isOverdue }, formatters);
           return (
             <FleetTile
               key={fleetItem.id}

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { BookingDetail } from "@/lib/api/schema";
 import { buildBooking, buildBookingLine } from "@/test/factories/booking";
+import { buildFleetItem } from "@/test/factories/fleet-item";
 import { apiError, mockApi } from "@/test/mock-api";
 import { renderScreen, type RenderOptions } from "@/test/render";
 
@@ -50,6 +51,14 @@ test("signs for the head count taken at check-out", async () => {
   await press("Decrease Riders");
   await press("Sign waiver");
   expect(getCurrentRoute()).toMatchObject({ name: "SignWaiver", params: { riderCount: 1 } });
+});
+
+test("leads to the check-in of a craft that is still out", async () => {
+  mockApi.GET("/fleet-items", [buildFleetItem({ outBookingId: "earlier" })]);
+  const line = buildBookingLine({ ...ON_TIME, fleetItemDueBackAt: "2027-06-12T14:30:00Z" });
+  const { press, getCurrentRoute } = await renderCheckOut({ lines: [line] });
+  await press("Check it in");
+  expect(getCurrentRoute()).toEqual({ name: "CheckIn", params: { bookingId: "earlier" } });
 });
 
 test("unblocks when the head count is lowered to the signed riders", async () => {

@@ -16,6 +16,7 @@ import { InspectAllButton, NothingToDoScreen } from "./flow-parts";
 import { HeadCountCard } from "./head-count-card";
 import { LineCard } from "./line-card";
 import { getDefaultTiming, isOffSchedule, type Timing } from "./start-timing";
+import { StillOutNotice } from "./still-out-notice";
 import { TimingChoice } from "./timing-choice";
 import { useInspectionFlow } from "./use-inspection-flow";
 import { WaiverOverride } from "./waiver-override";
@@ -83,6 +84,7 @@ function CheckOutForm({ booking, firstLineId }: { booking: BookingDetail; firstL
         }
       >
         <LineCard line={line} progress={flow.progress} />
+        <StillOutNotice line={line} />
         <Banner
           tone="warning"
           icon="draw"
@@ -100,6 +102,7 @@ function CheckOutForm({ booking, firstLineId }: { booking: BookingDetail; firstL
   return (
     <FormScreen key={line.id} title={TITLE} {...flow.submitProps}>
       <LineCard line={line} progress={flow.progress} />
+      <StillOutNotice line={line} />
       <BalanceNotice booking={booking} />
       {missingCount > 0 && (
         <Banner

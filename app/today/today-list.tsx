@@ -10,13 +10,11 @@ import { useNow } from "@/hooks/use-now";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { getAmountSign } from "@/lib/money";
 
-import type { TodayRow } from "./today-rows";
+import { getInitialRowIndex, type TodayRow } from "./today-rows";
 
-/** From this window height, the list opens with two rows above the now line instead of one. */
-const TALL_WINDOW_HEIGHT = 720;
-
-/** Shows the edge of the previous card, so that the list visibly continues above. */
-const PEEK_HEIGHT = 22;
+/** The header, summary, filters and tab bar together, and a booking card with its gap. */
+const CHROME_HEIGHT = 335;
+const ROW_HEIGHT = 126;
 
 interface FinishedToggleProps {
   showFinished: boolean;
@@ -31,14 +29,14 @@ interface TodayListProps extends FinishedToggleProps {
 export function TodayList({ rows, onRefresh, ...toggleProps }: TodayListProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const now = useNow();
   const listRef = useRef<FlashListRef<TodayRow>>(null);
 
   function scrollToNow() {
-    const index =
-      rows.findIndex((row) => row.kind === "nowLine") - (height < TALL_WINDOW_HEIGHT ? 1 : 2);
-    // Hiding a single row would gain too little.
-    if (index > 1)
-      void listRef.current?.scrollToIndex({ index, viewOffset: -PEEK_HEIGHT, animated: false });
+    const visibleRowCount = Math.floor((height - CHROME_HEIGHT) / ROW_HEIGHT);
+    const index = getInitialRowIndex(rows, visibleRowCount, now);
+    if (index > 0)
+      void listRef.current?.scrollToIndex({ index, viewOffset: -spacing.xs, animated: false });
   }
 
   function renderRow({ item: row }: { item: TodayRow }) {

@@ -109,3 +109,22 @@ export function buildTodayRows(
   }
   return rows.length + active.length > 0 ? [...rows, ...toRowsAroundNow(active)] : [];
 }
+
+/** The row at the top when the list opens: an overdue booking if the now line still fits below. */
+export function getInitialRowIndex(
+  rows: TodayRow[],
+  visibleRowCount: number,
+  now: DateTime,
+): number {
+  const nowIndex = rows.findIndex((row) => row.kind === "nowLine");
+  const overdueIndex = rows.findIndex(
+    (row, index) =>
+      index >= nowIndex - visibleRowCount &&
+      row.kind === "booking" &&
+      getOverdueMinutes(row.booking.lines, now) > 0,
+  );
+  const centeredIndex = nowIndex - Math.max(Math.floor(visibleRowCount / 2), 1);
+  const index = overdueIndex < 0 ? centeredIndex : Math.min(overdueIndex, centeredIndex);
+  // Hiding a single row would gain too little.
+  return index > 1 ? index : 0;
+}
