@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { isRefundable } from "@/app/payments/payment-math";
 import { ActionBar, Button, type LabeledAction } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
+import { useIsOwner } from "@/hooks/use-session";
 import type { BookingDetail } from "@/lib/api/schema";
 import { getAmountSign } from "@/lib/money";
 
@@ -11,6 +13,7 @@ import { getNextStep, type NextStep } from "./booking-actions";
 export function BookingActionBar({ booking }: { booking: BookingDetail }) {
   const navigation = useNavigation();
   const now = useNow();
+  const isOwner = useIsOwner();
   const { toIsoDate } = useFormatters();
   const bookingId = booking.id;
   // Signing days ahead must not lead into a check-out.
@@ -36,9 +39,15 @@ export function BookingActionBar({ booking }: { booking: BookingDetail }) {
   function selectActions(): [secondary: LabeledAction, primary: LabeledAction] {
     const nextStep = getNextStep(booking, now);
     if (nextStep) return [recordPayment, stepActions[nextStep]];
-    return getAmountSign(booking.balance) > 0
-      ? [bookAgain, recordPayment]
-      : [recordPayment, bookAgain];
+    const balanceSign = getAmountSign(booking.balance);
+    const paymentId = booking.payments
+      .filter((payment) => isRefundable(booking, payment))
+      .at(-1)?.id;
+    if (balanceSign < 0 && isOwner && paymentId) {
+      const openRefund = () => navigation.navigate("Refund", { bookingId, paymentId });
+      return [bookAgain, { label: "Refund credit", onPress: openRefund }];
+    }
+    return balanceSign > 0 ? [bookAgain, recordPayment] : [recordPayment, bookAgain];
   }
 
   const [secondaryAction, primaryAction] = selectActions();

@@ -4,6 +4,7 @@ import type { BookingDetail } from "@/lib/api/schema";
 import { setNow } from "@/test/clock";
 import { buildBooking, buildBookingLine } from "@/test/factories/booking";
 import { buildFleetItem } from "@/test/factories/fleet-item";
+import { buildPayment } from "@/test/factories/payment";
 import { buildAvailability, buildConflict, buildQuote } from "@/test/factories/quote";
 import { apiError, mockApi } from "@/test/mock-api";
 import { renderScreen, type RenderOptions } from "@/test/render";
@@ -125,6 +126,30 @@ it("says which craft offered for a swap is overdue", async () => {
   await pressButton("Swap Spark 1");
 
   expect(await screen.findByText("Overdue, not back yet")).toBeOnTheScreen();
+});
+
+const CREDITED_BOOKING: Partial<BookingDetail> = {
+  status: "cancelled",
+  lines: [buildBookingLine({ state: "cancelled" })],
+  balance: "-50.00",
+  payments: [buildPayment({ id: "deposit" })],
+};
+
+it("leads an owner from a credit to its refund", async () => {
+  const { pressButton, getCurrentRoute } = await renderDetail(CREDITED_BOOKING);
+
+  await pressButton("Refund credit");
+
+  expect(getCurrentRoute()).toEqual({
+    name: "Refund",
+    params: { ...PARAMS, paymentId: "deposit" },
+  });
+});
+
+it("does not offer staff the refund of a credit", async () => {
+  await renderDetail(CREDITED_BOOKING, { role: "staff" });
+
+  expect(screen.queryByRole("button", { name: "Refund credit" })).not.toBeOnTheScreen();
 });
 
 it("cancels without a fee by default and says what becomes credit", async () => {

@@ -50,7 +50,9 @@ export function BookingHeaderCard({ booking }: { booking: BookingDetail }) {
               navigation.navigate("CustomerDetail", { customerId: booking.customerId })
             }
           >
-            <Text variant="heading">{customer.name}</Text>
+            <Text variant="heading" numberOfLines={3}>
+              {customer.name}
+            </Text>
           </Touchable>
           <Badge {...getBookingStatusLabel(booking, now)} />
         </Row>

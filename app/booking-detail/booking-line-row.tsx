@@ -49,7 +49,9 @@ export function BookingLineRow({ booking, line, onSwap }: BookingLineRowProps) {
           tone={line.state === "reserved" ? "primary" : state.tone}
         />
         <Column flex>
-          <Text variant="bodyStrong">{line.fleetItemName}</Text>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {line.fleetItemName}
+          </Text>
           <Text variant="caption" color="muted">
             {time} ·{" "}
             <Text variant="caption" color={state.tone}>

@@ -52,7 +52,7 @@ export function CustomerSearch({ onSelect, onStartNew }: CustomerSearchProps) {
           ref={ref}
           autoFocus
           label="Customer"
-          placeholder="Customer’s name, phone or email"
+          placeholder="Name, phone or email"
           autoCapitalize="words"
           returnKeyType="next"
           value={value}

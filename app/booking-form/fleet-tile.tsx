@@ -52,10 +52,16 @@ export const FleetTile = memo(function FleetTile({
             <Icon name={hasConflict ? "alert-circle" : "check-circle"} size={20} color={tone} />
           )}
         </Row>
-        <Text variant="label" color={isMuted ? "muted" : "foreground"}>
+        <Text variant="label" color={isMuted ? "muted" : "foreground"} numberOfLines={3}>
           {fleetItem.name}
         </Text>
-        <Text variant="caption" color={hasConflict ? "error" : "muted"} style={styles.caption}>
+        <Text
+          variant="caption"
+          color={hasConflict ? "error" : "muted"}
+          style={styles.caption}
+          numberOfLines={isBusy ? 2 : 1}
+          adjustsFontSizeToFit={!isBusy}
+        >
           {caption}
         </Text>
       </Touchable>

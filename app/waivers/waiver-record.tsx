@@ -17,7 +17,9 @@ export function WaiverRecord({ waiver }: { waiver: WaiverResponse }) {
         <Row gap="md">
           <Avatar name={waiver.riderName} />
           <Column flex>
-            <Text variant="cardTitle">{waiver.riderName}</Text>
+            <Text variant="cardTitle" numberOfLines={3}>
+              {waiver.riderName}
+            </Text>
             <Text variant="caption" color="muted">
               Born {formatDate(waiver.dateOfBirth, "full")}
             </Text>
