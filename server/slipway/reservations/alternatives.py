@@ -1,7 +1,7 @@
 """One-step fixes for a booking that conflicts: other fleet items, or another start."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from slipway.bookings.blocks import load_blocks
 from slipway.bookings.line_planning import PlannedLine
@@ -12,7 +12,7 @@ from slipway.bookings.requests import QuoteRequest
 from slipway.business.hours import is_open_at
 from slipway.core.context import BusinessContext
 from slipway.fleet.ordering import get_fleet_sort_key
-from slipway.reservations.block_index import BlockIndex
+from slipway.reservations.block_index import BlockIndex, is_overdue
 from slipway.reservations.offered_items import OfferedItem, list_offered_items
 from slipway.reservations.schemas import BookingAlternatives, Replacement
 from slipway.reservations.start_shifts import (
@@ -21,6 +21,9 @@ from slipway.reservations.start_shifts import (
     find_earlier_shift,
     find_later_shift,
 )
+
+# Within this time from now, an overdue fleet item is the last choice as a replacement.
+OVERDUE_HORIZON = timedelta(hours=12)
 
 
 def find_start_times(
@@ -47,14 +50,20 @@ def is_bookable(line: PlannedLine) -> bool:
 
 
 def find_replacement(
-    line: PlannedLine, items: Sequence[OfferedItem], index: BlockIndex, currency: str
+    line: PlannedLine, items: Sequence[OfferedItem], index: BlockIndex, context: BusinessContext
 ) -> OfferedItem | None:
-    """Prefer an item that seats as many riders, then the one nearest in price."""
+    """Prefer an item that is not overdue, then one that seats as many, then the nearest price."""
 
     def get_sort_key(item: OfferedItem) -> tuple[object, ...]:
-        price = calculate_line_price(item, line.duration_minutes, currency)
+        price = calculate_line_price(item, line.duration_minutes, context.business.currency)
         is_smaller = item.capacity < line.fleet_item.capacity
-        return is_smaller, abs(price - line.price), get_fleet_sort_key(item.type, item.name)
+        is_late = any(is_overdue(block, context.now) for block in index.get_blocks(item.id))
+        return (
+            is_late,
+            is_smaller,
+            abs(price - line.price),
+            get_fleet_sort_key(item.type, item.name),
+        )
 
     candidates = [
         item
@@ -66,7 +75,10 @@ def find_replacement(
 
 
 def find_replacements(
-    lines: Sequence[PlannedLine], items: Sequence[OfferedItem], index: BlockIndex, currency: str
+    lines: Sequence[PlannedLine],
+    items: Sequence[OfferedItem],
+    index: BlockIndex,
+    context: BusinessContext,
 ) -> list[Replacement]:
     used_ids = {line.fleet_item.id for line in lines}
     replacements = []
@@ -78,14 +90,16 @@ def find_replacements(
         ):
             continue
         unused_items = [item for item in items if item.id not in used_ids]
-        if item := find_replacement(line, unused_items, index, currency):
+        if item := find_replacement(line, unused_items, index, context):
             used_ids.add(item.id)
             replacements.append(
                 Replacement(
                     line_index=line_index,
                     fleet_item_id=item.id,
                     fleet_item_name=item.name,
-                    price=calculate_line_price(item, line.duration_minutes, currency),
+                    price=calculate_line_price(
+                        item, line.duration_minutes, context.business.currency
+                    ),
                 )
             )
     return replacements
@@ -98,7 +112,10 @@ async def find_alternatives(context: BusinessContext, request: QuoteRequest) -> 
     starts_at = min(line.starts_at for line in lines)
     ends_at = max(line.ends_at for line in lines)
 
-    fleet_blocks = await load_blocks(context, starts_at, ends_at, None, booking_id)
+    is_imminent = context.now < starts_at < context.now + OVERDUE_HORIZON
+    fleet_blocks = await load_blocks(
+        context, context.now if is_imminent else starts_at, ends_at, None, booking_id
+    )
     line_blocks = await load_blocks(
         context,
         starts_at - MAX_EARLIER_SHIFT,
@@ -107,8 +124,7 @@ async def find_alternatives(context: BusinessContext, request: QuoteRequest) -> 
         booking_id,
     )
     items = await list_offered_items(context)
-    currency = context.business.currency
     return BookingAlternatives(
-        replacements=find_replacements(lines, items, BlockIndex(fleet_blocks), currency),
+        replacements=find_replacements(lines, items, BlockIndex(fleet_blocks), context),
         start_times=find_start_times(context, lines, BlockIndex(line_blocks)),
     )

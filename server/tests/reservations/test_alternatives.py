@@ -112,3 +112,16 @@ async def test_line_that_is_out_gets_no_alternative(owner, jet_ski, booking, clo
     )
 
     assert alternatives == {"replacements": [], "startTimes": []}
+
+
+async def test_overdue_item_is_the_last_replacement(owner, jet_ski, booking, clock):
+    requested_item = await owner.create_fleet_item(name="Spark 2")
+    await owner.create_fleet_item(name="Spark 3")
+    await owner.create_booking(requested_item, start="13:00")
+    clock.set_time("10:00")
+    await owner.check_out(booking)
+    clock.set_time("11:20")
+
+    alternatives = await find_alternatives(owner, requested_item, start="13:00")
+
+    assert list_replacements(alternatives) == [(0, "Spark 3")]
