@@ -1,7 +1,7 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from "@/constants/theme";
-import { useTheme } from "@/hooks/use-theme";
+import { createThemedStyles } from "@/hooks/use-theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,13 +19,14 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && { textAlign: align },
         tabular && { fontVariant: ["tabular-nums"] },
         style,
         // A fixed line height does not shrink with the font, so a frame that is rounded down by a
@@ -36,3 +37,9 @@ export function Text({
     />
   );
 }
+
+// Registered styles are resolved once, which matters in a list with hundreds of texts.
+const variantStyles = StyleSheet.create(typography);
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
