@@ -14,6 +14,12 @@ import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, also one across a chart or an open sheet.
+  fullScreenGestureEnabled: false,
+};
+
 // Forms are cards that slide up. iOS would push a screen opened from a native modal behind it.
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: "slide_from_bottom",
@@ -42,7 +48,7 @@ export function MemberNavigator() {
           <NotificationAlerts routeName={state.routes[state.index]?.name} />
         </>
       )}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={({ children }) => (
         <ScreenLayout banner={OFFLINE_BANNER}>{children}</ScreenLayout>
       )}

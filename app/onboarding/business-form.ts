@@ -16,7 +16,7 @@ export const businessSchema = z.object({
   currency: z.string().min(1, "Choose your currency."),
   taxPct: z
     .string()
-    .transform((text) => text.replace("%", "").trim().replace(",", ".") || "0")
+    .transform((text) => text.normalize("NFKC").replace("%", "").trim().replace(",", ".") || "0")
     .refine((text) => /^(\d+\.?|\d*\.\d{1,4})$/.test(text) && Number(text) <= 100, TAX_PCT_MESSAGE),
 });
 

@@ -142,7 +142,15 @@ function PaymentForm({ booking }: { booking: BookingDetail }) {
           onChange={(value) => form.setValue("sendsReceipt", value)}
         />
       </ListGroup>
-      {sendsReceipt && <FormEmailField control={control} name="receiptEmail" label="Send to" />}
+      {sendsReceipt && (
+        <FormEmailField
+          control={control}
+          name="receiptEmail"
+          label="Send to"
+          autoComplete="off"
+          autoFocus={!booking.customer.email}
+        />
+      )}
       {cardCharge && (
         <ChargeCardSheet
           booking={booking}

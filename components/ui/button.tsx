@@ -60,6 +60,8 @@ export function Button({
   const isPressPending = useRef(false);
   const { content, fill, outline }: VariantColors = VARIANT_COLORS[variant];
   const isSmall = size === "small" || variant === "link";
+  // A word that is wider than the button would otherwise break between two letters.
+  const isSingleWord = !label.includes(" ");
 
   function handlePress() {
     if (isPressPending.current) return;
@@ -96,7 +98,8 @@ export function Button({
           variant={isSmall ? "label" : "cardTitle"}
           color={content}
           align="center"
-          numberOfLines={2}
+          numberOfLines={isSingleWord ? 1 : 2}
+          adjustsFontSizeToFit={isSingleWord}
           style={styles.label}
         >
           {label}
@@ -121,7 +124,7 @@ const styles = StyleSheet.create({
   link: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
   label: { flexShrink: 1 },
-  flex: { flex: 1 },
+  flex: { flex: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
   hidden: { opacity: 0 },
 });

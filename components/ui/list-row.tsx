@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   value: { maxWidth: "45%" },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   shrink: { flexShrink: 1 },
-  rowValue: { maxWidth: "65%", flexShrink: 0 },
+  rowValue: { maxWidth: "58%", flexShrink: 0 },
   section: { marginTop: spacing.xs, marginBottom: -spacing.xs },
   sectionAction: { marginVertical: -spacing.md },
 });
