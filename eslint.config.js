@@ -17,6 +17,15 @@ const productZone = {
   message: "Product code must not import development or test code.",
 };
 
+/** These pass tsc, Jest and the browser preview, and throw on a phone. */
+const missingHermesProperties = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement this." }));
+
 module.exports = defineConfig([
   globalIgnores(["server/", "**/dist/", "**/.expo/", "playwright-report/", "lib/api/schema.d.ts"]),
   expoConfig,
@@ -35,6 +44,11 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: { "import/no-restricted-paths": ["error", { zones: [...layerZones, productZone] }] },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...missingHermesProperties] },
   },
   {
     files: ["**/*.config.js"],

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { Banner, Stepper, TextField } from "@/components/ui";
+import { Banner, StepperRow, TextField } from "@/components/ui";
 import { renderWithProviders } from "@/test/render";
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
@@ -25,7 +25,7 @@ test("announces an error banner, and no other", async () => {
 
 test("announces a stepper's new value", async () => {
   const { user } = await renderWithProviders(
-    <Stepper label="Riders" value={2} onChange={() => {}} />,
+    <StepperRow label="Riders" value={2} onChange={() => {}} />,
   );
   await user.press(screen.getByRole("button", { name: "Increase Riders" }));
   expect(announce.mock.calls).toEqual([["3"]]);
