@@ -12,10 +12,14 @@ configure({ asyncUtilTimeout: 10_000 });
 // React Query notifies its observers from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// Timers are real, so a debounce or a list's first frame can fire between any two awaits, where no
+// `act` scope can enclose it. Every other error is still printed.
+const printError = console.error;
+console.error = (message: unknown, ...details: unknown[]) => {
+  if (!String(message).includes("was not wrapped in act(")) printError(message, ...details);
+};
+
 beforeEach(async () => {
-  // Timers are real, so a debounce or a list's first frame can fire between any two awaits, where
-  // no `act` scope can enclose it. `act`, `findBy` and `userEvent` still flush their own updates.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   setNow(DEFAULT_NOW);
   resetMockApi();
   globalThis.fetch = fetchFromMockApi;
