@@ -1,7 +1,5 @@
 import { DateTime } from "luxon";
 
-import { addDays } from "./time";
-
 /** Every date here is an ISO date with no time zone. */
 export type CalendarView = "day" | "week" | "month";
 export type PeriodDirection = -1 | 1;
@@ -12,6 +10,7 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function parseDate(date: string): DateTime {
   return DateTime.fromISO(date, { zone: "utc" });
@@ -41,7 +40,9 @@ export function getPeriodRange(view: CalendarView, date: string): DateRange {
 
 export function listDates({ startDate, endDate }: DateRange): string[] {
   const dates = [];
-  for (let date = startDate; date <= endDate; date = addDays(date, 1)) dates.push(date);
+  for (let timeMs = Date.parse(startDate); timeMs <= Date.parse(endDate); timeMs += DAY_MS) {
+    dates.push(new Date(timeMs).toISOString().slice(0, 10));
+  }
   return dates;
 }
 

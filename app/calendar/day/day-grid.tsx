@@ -8,9 +8,10 @@ import { useBusiness } from "@/hooks/use-session";
 import { createThemedStyles } from "@/hooks/use-theme";
 import type { CalendarDay } from "@/lib/api/schema";
 
-import { FleetGrid, GroupBand } from "../grid/fleet-grid";
+import { FleetGrid, GroupBands } from "../grid/fleet-grid";
 import { LaneSkeleton } from "../grid/lane-skeleton";
 import { Legend } from "../grid/legend";
+import { MountedRows } from "../grid/mounted-rows";
 import { useFleetRows } from "../grid/use-fleet-rows";
 import { useGridScroll } from "../grid/use-grid-scroll";
 import { listDragSources } from "../layout/drag-geometry";
@@ -68,9 +69,9 @@ export function DayGrid({
   const layout = useDayLayout(date, calendarDay);
   const { axis, day, lanes, periods, nowMs } = layout;
   const rows = useFleetRows(fleetItems, calendarDay?.lines);
-  const gridScroll = useGridScroll(rows, scrollY);
+  const gridScroll = useGridScroll(scrollY);
   const timelineScroll = useTimelineScroll(layout, [date, resetCount, !calendarDay].join());
-  const { scrollRef, scrollX, contentOffset, onScroll, canSwipe } = timelineScroll;
+  const { scrollRef, scrollX, contentOffset, onScroll, canSwipe, renderedRange } = timelineScroll;
   const scrollGesture = useMemo(() => Gesture.Native(), []);
 
   const ticks = useMemo(() => listHourTicks(axis, timeZone), [axis, timeZone]);
@@ -92,7 +93,6 @@ export function DayGrid({
     rowsHeight,
     timelineScroll,
     gridScroll,
-    scrollY,
   });
   const { drag } = lineDrag;
   const liftedLine = drag?.source.span.line;
@@ -132,28 +132,24 @@ export function DayGrid({
                 style={[styles.lanes, { width: axisWidth, height: rowsHeight }]}
               >
                 <TimelineBackground axis={axis} day={day} ticks={ticks} />
-                {gridScroll.visibleRows.map(
-                  (row) => row.kind === "group" && <GroupBand key={row.key} row={row} />,
-                )}
+                <GroupBands rows={rows} />
                 {nowLineStyle && <View testID="now-line" style={nowLineStyle} />}
-                {gridScroll.visibleRows.map(
-                  (row) =>
-                    row.kind === "item" && (
-                      <DayLane
-                        key={row.key}
-                        row={row}
-                        axis={axis}
-                        layout={lanes.get(row.key)}
-                        periods={periods}
-                        isPastDay={day.endMs <= nowMs}
-                        liftedLineId={
-                          liftedLine?.fleetItemId === row.key ? liftedLine.id : undefined
-                        }
-                        scrollX={scrollX}
-                        actions={actions}
-                      />
-                    ),
-                )}
+                <MountedRows
+                  renderRow={(row) => (
+                    <DayLane
+                      key={row.key}
+                      row={row}
+                      axis={axis}
+                      layout={lanes.get(row.key)}
+                      periods={periods}
+                      isPastDay={day.endMs <= nowMs}
+                      liftedLineId={liftedLine?.fleetItemId === row.key ? liftedLine.id : undefined}
+                      scrollX={scrollX}
+                      actions={actions}
+                      renderedRange={renderedRange}
+                    />
+                  )}
+                />
                 {nowLineStyle && <View style={[nowLineStyle, styles.nowLineOverBlocks]} />}
                 {drag && (
                   <DragLayer
@@ -169,7 +165,7 @@ export function DayGrid({
             </GestureDetector>
           </Animated.ScrollView>
         </GestureDetector>
-        {!calendarDay && <LaneSkeleton rows={gridScroll.visibleRows} />}
+        {!calendarDay && <LaneSkeleton />}
       </FleetGrid>
     </PeriodSwipe>
   );

@@ -13,7 +13,13 @@ import { addTurnaround, EMPTY_LANE, getSlotStart, type LaneLayout } from "../lay
 import type { ItemRow } from "../layout/fleet-rows";
 import { BLOCK_HEIGHT, BLOCK_INSET, NAME_COLUMN_WIDTH, ROW_HEIGHT } from "../layout/metrics";
 import { filterPeriodsByFleetItem, toTimeSpan, type TimeSpan } from "../layout/occupancy";
-import { convertXToTime, getAxisWidth, projectSpan } from "../layout/time-axis";
+import {
+  convertXToTime,
+  getAxisWidth,
+  projectSpan,
+  rangesIntersect,
+  type HorizontalRange,
+} from "../layout/time-axis";
 import { TapTarget } from "../tap-target";
 import { ClosedBlock } from "./closed-block";
 import { LineBlock } from "./line-block";
@@ -33,6 +39,8 @@ interface DayLaneProps {
   /** Maintenance has no start time, so it is not drawn on past days. */
   isPastDay: boolean;
   liftedLineId: string | undefined;
+  /** Limits the blocks to those in this range. */
+  renderedRange: HorizontalRange | undefined;
   scrollX: SharedValue<number>;
   actions: LaneActions;
 }
@@ -44,6 +52,7 @@ export const DayLane = memo(function DayLane({
   periods,
   isPastDay,
   liftedLineId,
+  renderedRange,
   scrollX,
   actions,
 }: DayLaneProps) {
@@ -52,6 +61,9 @@ export const DayLane = memo(function DayLane({
   const { bufferMinutes, timeZone } = useBusiness();
   const isInMaintenance = fleetItem.status === "maintenance" && !isPastDay;
   const itemPeriods = isInMaintenance ? [] : filterPeriodsByFleetItem(periods, fleetItem.id);
+
+  const isRendered = (range: HorizontalRange) =>
+    !renderedRange || rangesIntersect(range, renderedRange);
 
   function startBookingAt(pageX: number) {
     const tappedMs = convertXToTime(axis, scrollX.get() + Math.max(0, pageX - NAME_COLUMN_WIDTH));
@@ -100,9 +112,9 @@ export const DayLane = memo(function DayLane({
           )
         );
       })}
-      {layout.turnarounds.map(({ x, width }, index) => (
+      {layout.turnarounds.filter(isRendered).map(({ x, width }) => (
         <Hatch
-          key={index}
+          key={x}
           variant="turnaround"
           x={x}
           y={BLOCK_INSET + 2}
@@ -110,10 +122,9 @@ export const DayLane = memo(function DayLane({
           height={BLOCK_HEIGHT - 4}
         />
       ))}
-      {layout.blocks.map((block, index) => (
+      {layout.blocks.filter(isRendered).map((block) => (
         <LineBlock
-          // Keyed by index, so that the next day updates these views instead of replacing them.
-          key={index}
+          key={block.line.id}
           block={block}
           fleetItemName={fleetItem.name}
           isLifted={block.line.id === liftedLineId}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
 import { showToast, Text } from "@/components/ui";
@@ -32,7 +33,7 @@ interface LineBlockProps {
   onOpenBooking: (bookingId: string) => void;
 }
 
-export function LineBlock({
+export const LineBlock = memo(function LineBlock({
   block,
   fleetItemName,
   isLifted,
@@ -104,7 +105,7 @@ export function LineBlock({
       )}
     </TapTarget>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: {

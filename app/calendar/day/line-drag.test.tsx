@@ -58,7 +58,8 @@ function dragBlock({ hourCount = 0, rowCount = 0 }) {
   ]);
 }
 
-const waitForReturn = () => waitFor(() => expect(screen.queryByTestId("lifted-block")).not.toBeOnTheScreen());
+const waitForReturn = () =>
+  waitFor(() => expect(screen.queryByTestId("lifted-block")).not.toBeOnTheScreen());
 
 test("saves a drop at the snapped time and craft after confirmation", async () => {
   const { user, updateBooking } = await renderDay();

@@ -1,12 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import {
-  scrollTo,
-  useFrameCallback,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import { scrollTo, useFrameCallback, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { dismissToast } from "@/components/ui";
@@ -60,16 +54,15 @@ interface LineDragOptions {
   rowsHeight: number;
   timelineScroll: TimelineScroll;
   gridScroll: GridScroll;
-  scrollY: SharedValue<number>;
 }
 
 export type LineDrag = ReturnType<typeof useLineDrag>;
 
 /** Long-press and drag. React renders only when the snapped position changes. */
 export function useLineDrag(options: LineDragOptions) {
-  const { sources, rowTops, axisWidth, rowsHeight, scrollY } = options;
+  const { sources, rowTops, axisWidth, rowsHeight } = options;
   const { scrollRef: timelineRef, scrollX, maxScrollX, viewportWidth } = options.timelineScroll;
-  const { scrollRef: gridRef, viewportHeight } = options.gridScroll;
+  const { scrollRef: gridRef, scrollY, viewportHeight } = options.gridScroll;
   const [drag, setDrag] = useState<Drag | null>(null);
   const pointer = useSharedValue<Pointer | null>(null);
   const translateX = useSharedValue(0);

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import type Animated from "react-native-reanimated";
 import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
@@ -35,6 +35,13 @@ export function useTimelineScroll({ axis, day, spans, nowMs }: DayLayout, resetK
     scrollRef.current?.scrollTo({ x, animated: false });
   }, [axis, initialX, resetKey, scrollRef, scrollX]);
 
+  // The first paint of a day has only the blocks in view. The others follow in a deferred render.
+  const isFirstPaint = useDeferredValue(resetKey, "") !== resetKey;
+  const renderedRange = useMemo(
+    () => (isFirstPaint ? { x: initialX, width: viewportWidth } : undefined),
+    [initialX, isFirstPaint, viewportWidth],
+  );
+
   /** A swipe changes the day from the names, or from an end of the timeline. */
   const canSwipe = useCallback(
     (direction: PeriodDirection, x: number) => {
@@ -45,5 +52,14 @@ export function useTimelineScroll({ axis, day, spans, nowMs }: DayLayout, resetK
     [maxScrollX, scrollX],
   );
 
-  return { scrollRef, scrollX, maxScrollX, viewportWidth, contentOffset, onScroll, canSwipe };
+  return {
+    scrollRef,
+    scrollX,
+    maxScrollX,
+    viewportWidth,
+    contentOffset,
+    onScroll,
+    canSwipe,
+    renderedRange,
+  };
 }

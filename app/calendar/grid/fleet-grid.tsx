@@ -12,6 +12,7 @@ import { getRowsHeight, type FleetRow, type GroupRow, type ItemRow } from "../la
 import { MAX_GRID_FONT_SCALE, NAME_COLUMN_WIDTH } from "../layout/metrics";
 import { TapTarget } from "../tap-target";
 import { FleetItemActions } from "./fleet-item-actions";
+import { MountedRowsContext, useRowWindow } from "./mounted-rows";
 import type { GridScroll } from "./use-grid-scroll";
 
 interface FleetGridProps {
@@ -20,7 +21,7 @@ interface FleetGridProps {
   date: string;
   legend: ReactNode;
   onRefresh: () => unknown;
-  /** The lanes, right of the names. They position the visible rows themselves. */
+  /** The lanes, right of the names. They draw their rows with `MountedRows`. */
   children: ReactNode;
 }
 
@@ -29,7 +30,8 @@ export function FleetGrid({ rows, scroll, date, legend, onRefresh, children }: F
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const [selectedItem, setSelectedItem] = useState<FleetItem | null>(null);
-  const { scrollRef, scrollViewProps, visibleRows } = scroll;
+  const { scrollRef, contentOffset, onLayout } = scroll;
+  const { mountedRows, onScroll } = useRowWindow(rows, date, scroll);
   return (
     <>
       <Animated.ScrollView
@@ -37,19 +39,23 @@ export function FleetGrid({ rows, scroll, date, legend, onRefresh, children }: F
         testID="fleet-grid"
         scrollEventThrottle={16}
         refreshControl={refreshControl}
-        {...scrollViewProps}
+        contentOffset={contentOffset}
+        onLayout={onLayout}
+        onScroll={onScroll}
       >
         <View style={[styles.body, { height: getRowsHeight(rows) }]}>
           <View style={styles.names}>
-            {visibleRows.map((row) =>
+            {rows.map((row) =>
               row.kind === "group" ? (
                 <GroupHeading key={row.key} row={row} />
               ) : (
-                <NameCell key={row.key} row={row} onPress={setSelectedItem} />
+                mountedRows.includes(row) && (
+                  <NameCell key={row.key} row={row} onPress={setSelectedItem} />
+                )
               ),
             )}
           </View>
-          {children}
+          <MountedRowsContext value={mountedRows}>{children}</MountedRowsContext>
         </View>
         <View style={styles.footer}>{legend}</View>
       </Animated.ScrollView>
@@ -82,10 +88,13 @@ const GroupHeading = memo(function GroupHeading({ row }: { row: GroupRow }) {
   );
 });
 
-/** Continues a group's heading across the lanes. */
-export const GroupBand = memo(function GroupBand({ row }: { row: GroupRow }) {
+/** Continues the groups' headings across the lanes. */
+export const GroupBands = memo(function GroupBands({ rows }: { rows: FleetRow[] }) {
   const styles = useStyles();
-  return <View style={[styles.band, { top: row.top, height: row.height }]} />;
+  return rows.map(
+    ({ kind, key, top, height }) =>
+      kind === "group" && <View key={key} style={[styles.band, { top, height }]} />,
+  );
 });
 
 interface NameCellProps {

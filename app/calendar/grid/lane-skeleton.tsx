@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Skeleton } from "@/components/ui";
 
-import type { FleetRow } from "../layout/fleet-rows";
-import { BLOCK_HEIGHT, BLOCK_INSET, NAME_COLUMN_WIDTH } from "../layout/metrics";
+import { BLOCK_HEIGHT, BLOCK_INSET, NAME_COLUMN_WIDTH, ROW_HEIGHT } from "../layout/metrics";
+import { MountedRows } from "./mounted-rows";
 
 const PLACEHOLDERS = [
   { left: "6%", width: "34%" },
@@ -12,25 +12,24 @@ const PLACEHOLDERS = [
   { left: "58%", width: "28%" },
 ] as const;
 
-/** Placeholder blocks over the lanes of `rows`, while their period loads. */
-export function LaneSkeleton({ rows }: { rows: FleetRow[] }) {
+/** Placeholder blocks over the lanes, while their period loads. */
+export function LaneSkeleton() {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.lanes}>
-      {rows.map(
-        (row, index) =>
-          row.kind === "item" && (
-            <View
-              key={row.key}
-              style={[
-                styles.block,
-                PLACEHOLDERS[index % PLACEHOLDERS.length],
-                { top: row.top + BLOCK_INSET },
-              ]}
-            >
-              <Skeleton height={BLOCK_HEIGHT} />
-            </View>
-          ),
-      )}
+      <MountedRows
+        renderRow={({ key, top }) => (
+          <View
+            key={key}
+            style={[
+              styles.block,
+              PLACEHOLDERS[Math.floor(top / ROW_HEIGHT) % PLACEHOLDERS.length],
+              { top: top + BLOCK_INSET },
+            ]}
+          >
+            <Skeleton height={BLOCK_HEIGHT} />
+          </View>
+        )}
+      />
     </View>
   );
 }

@@ -74,8 +74,8 @@ export function calculateLaneLayout(
   const orderedSpans = [...spans].sort((first, second) => first.startMs - second.startMs);
   return {
     blocks: groupOverlappingSpans(orderedSpans).flatMap((group) => layOutGroup(group, axis)),
-    turnarounds: orderedSpans
-      .map(({ endMs }) => addTurnaround({ startMs: endMs, endMs }, bufferMinutes))
+    turnarounds: [...new Set(orderedSpans.map(({ endMs }) => endMs))]
+      .map((endMs) => addTurnaround({ startMs: endMs, endMs }, bufferMinutes))
       .flatMap((span) => projectSpan(axis, span) ?? [])
       .filter(({ width }) => width > 0),
   };

@@ -1,6 +1,11 @@
 import { buildFleetItem } from "@/test/factories/fleet-item";
 
-import { buildFleetRows, listUsedRetiredIds, selectVisibleRows } from "./fleet-rows";
+import {
+  advanceMountedRows,
+  buildFleetRows,
+  listUsedRetiredIds,
+  selectVisibleRows,
+} from "./fleet-rows";
 import { GROUP_ROW_HEIGHT, ROW_HEIGHT } from "./metrics";
 
 test("groups fleet items under a heading per type", () => {
@@ -47,5 +52,21 @@ describe("selectVisibleRows", () => {
 
   test("selects the last rows for an offset past the end", () => {
     expect(listKeys(100_000, 0)).toEqual(["58", "59"]);
+  });
+});
+
+describe("advanceMountedRows", () => {
+  const rows = buildFleetRows(
+    Array.from({ length: 10 }, (_, index) => buildFleetItem({ id: String(index) })),
+    [],
+  ).slice(1);
+
+  test("drops departed rows and adds the missing ones nearest to the center", () => {
+    const mountedRows = advanceMountedRows(rows.slice(0, 5), rows.slice(3), rows[5]!.top, 2);
+    expect(mountedRows.map(({ key }) => key)).toEqual(["3", "4", "5", "6"]);
+  });
+
+  test("returns the same array once every target row is mounted", () => {
+    expect(advanceMountedRows(rows, [...rows], 0, 2)).toBe(rows);
   });
 });

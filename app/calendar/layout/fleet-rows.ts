@@ -71,3 +71,21 @@ export function selectVisibleRows(
     (row) => row.top + row.height > top - overscan && row.top < top + viewportHeight + overscan,
   );
 }
+
+/**
+ * One step from `mountedRows` towards `targetRows`: drops the rows that left the window and adds
+ * at most `maxAddedCount`, nearest to `centerY` first. Returns `mountedRows` once they match.
+ */
+export function advanceMountedRows(
+  mountedRows: FleetRow[],
+  targetRows: FleetRow[],
+  centerY: number,
+  maxAddedCount: number,
+): FleetRow[] {
+  const missingRows = targetRows.filter((row) => !mountedRows.includes(row));
+  if (missingRows.length === 0 && mountedRows.length === targetRows.length) return mountedRows;
+  const deferredRows = missingRows
+    .sort((first, second) => Math.abs(first.top - centerY) - Math.abs(second.top - centerY))
+    .slice(maxAddedCount);
+  return targetRows.filter((row) => !deferredRows.includes(row));
+}

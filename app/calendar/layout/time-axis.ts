@@ -77,12 +77,14 @@ export function getInitialScrollX(
   viewportWidth: number,
 ): number {
   const isToday = day.startMs <= nowMs && nowMs < day.endMs;
-  const startTimes = spans
-    .filter((span) => spansOverlap(span, axis))
-    .map(({ startMs }) => startMs);
+  const startTimes = spans.filter((span) => spansOverlap(span, axis)).map(({ startMs }) => startMs);
   const firstMs = startTimes.length > 0 ? Math.min(...startTimes) : day.openingHours.startMs;
   const hourIndex = isToday
     ? Math.round((convertTimeToX(axis, nowMs) - viewportWidth * NOW_VIEWPORT_FRACTION) / HOUR_WIDTH)
     : Math.floor(convertTimeToX(axis, firstMs) / HOUR_WIDTH);
   return Math.max(0, Math.min(hourIndex * HOUR_WIDTH, getAxisWidth(axis) - viewportWidth));
+}
+
+export function rangesIntersect(first: HorizontalRange, second: HorizontalRange): boolean {
+  return first.x < second.x + second.width && second.x < first.x + first.width;
 }

@@ -30,6 +30,8 @@ import { PeriodSwipe } from "../period-swipe";
 import type { CalendarViewProps } from "../view-props";
 import { MonthGrid } from "./month-grid";
 
+const DRAW_DISTANCE = 120;
+
 const renderBooking = ({ item }: { item: BookingSummary }) => <BookingCard booking={item} />;
 const getBookingKey = (booking: BookingSummary) => booking.id;
 
@@ -112,6 +114,7 @@ export function MonthView({
   return (
     <ScreenList
       hasAddButton
+      drawDistance={DRAW_DISTANCE}
       data={bookings}
       renderItem={renderBooking}
       keyExtractor={getBookingKey}

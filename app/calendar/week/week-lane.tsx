@@ -15,7 +15,7 @@ import type { ItemRow } from "../layout/fleet-rows";
 import { MAX_GRID_FONT_SCALE, NAME_COLUMN_WIDTH, ROW_HEIGHT } from "../layout/metrics";
 import { filterPeriodsByFleetItem, toTimeSpan, type OccupiedSpan } from "../layout/occupancy";
 import { buildBarPath, buildHatchPath } from "../layout/svg-paths";
-import type { HorizontalRange } from "../layout/time-axis";
+import { rangesIntersect, type HorizontalRange } from "../layout/time-axis";
 import { findColumnIndex, projectWeekSpan, type WeekColumn } from "../layout/week-layout";
 import { TapTarget } from "../tap-target";
 
@@ -118,7 +118,8 @@ export const WeekLane = memo(function WeekLane(props: WeekLaneProps) {
       </Svg>
       {closedRanges
         .filter(
-          (range) => range.width >= MIN_ICON_WIDTH && !bars.some((bar) => intersects(bar, range)),
+          (range) =>
+            range.width >= MIN_ICON_WIDTH && !bars.some((bar) => rangesIntersect(bar, range)),
         )
         .map((range, index) => (
           <View key={index} style={[styles.closedLabel, { left: range.x, width: range.width }]}>
@@ -138,10 +139,6 @@ export const WeekLane = memo(function WeekLane(props: WeekLaneProps) {
     </TapTarget>
   );
 });
-
-function intersects(first: HorizontalRange, second: HorizontalRange): boolean {
-  return first.x < second.x + second.width && second.x < first.x + first.width;
-}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   lane: {

@@ -8,9 +8,10 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import type { CalendarWeek } from "@/lib/api/schema";
 import { getPeriodRange, listDates } from "@/lib/calendar-periods";
 
-import { FleetGrid, GroupBand } from "../grid/fleet-grid";
+import { FleetGrid, GroupBands } from "../grid/fleet-grid";
 import { LaneSkeleton } from "../grid/lane-skeleton";
 import { Legend } from "../grid/legend";
+import { MountedRows } from "../grid/mounted-rows";
 import { PeriodState } from "../grid/period-state";
 import { useFleetRows } from "../grid/use-fleet-rows";
 import { useGridScroll } from "../grid/use-grid-scroll";
@@ -56,7 +57,7 @@ function WeekGrid({ date, dates, week, fleetItems, scrollY, onOpenDay, onRefresh
   const nowMs = useNow().toMillis();
   const laneWidth = useWindowDimensions().width - NAME_COLUMN_WIDTH;
   const rows = useFleetRows(fleetItems, week?.fleetItems);
-  const scroll = useGridScroll(rows, scrollY);
+  const scroll = useGridScroll(scrollY);
 
   const days = useMemo(
     () => dates.map((day) => buildBusinessDay(day, business)),
@@ -98,10 +99,9 @@ function WeekGrid({ date, dates, week, fleetItems, scrollY, onOpenDay, onRefresh
             {dates[index] === today && <View style={styles.today} />}
           </View>
         ))}
-        {scroll.visibleRows.map((row) =>
-          row.kind === "group" ? (
-            <GroupBand key={row.key} row={row} />
-          ) : (
+        <GroupBands rows={rows} />
+        <MountedRows
+          renderRow={(row) => (
             <WeekLane
               key={row.key}
               row={row}
@@ -113,10 +113,10 @@ function WeekGrid({ date, dates, week, fleetItems, scrollY, onOpenDay, onRefresh
               periods={week?.periods}
               onOpenDay={onOpenDay}
             />
-          ),
-        )}
+          )}
+        />
       </View>
-      {!week && <LaneSkeleton rows={scroll.visibleRows} />}
+      {!week && <LaneSkeleton />}
     </FleetGrid>
   );
 }
