@@ -19,7 +19,9 @@ async function openCalendar(page: Page): Promise<void> {
 }
 
 function getBlock(page: Page, fleetItemName: string, time = ""): Locator {
-  return page.getByTestId("timeline").getByRole("button", { name: `Elena Sousa, ${fleetItemName}, ${time}` });
+  return page
+    .getByTestId("timeline")
+    .getByRole("button", { name: `Elena Sousa, ${fleetItemName}, ${time}` });
 }
 
 async function getBox(locator: Locator) {
@@ -51,7 +53,11 @@ async function openTomorrow(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Sunday, June 13" }).click();
 }
 
-test("drags a rental to another craft and time at the new price", async ({ page, business, openApp }) => {
+test("drags a rental to another craft and time at the new price", async ({
+  page,
+  business,
+  openApp,
+}) => {
   const spark = await business.createFleetItem();
   const cruiser = await business.createFleetItem({ name: "VX Cruiser", hourlyPrice: "80" });
   const booking = await bookHour(business, spark.id, business.getTimeToday("10:00", 1));
@@ -65,10 +71,17 @@ test("drags a rental to another craft and time at the new price", async ({ page,
 
   await expect(getBlock(page, "VX Cruiser", "11:15 AM – 12:15 PM")).toBeVisible();
   await expect(page.getByRole("button", { name: "Tell the customer" })).toBeVisible();
-  expect(await business.readBooking(booking.id)).toMatchObject({ total: "88.00", lines: [{ fleetItemId: cruiser.id }] });
+  expect(await business.readBooking(booking.id)).toMatchObject({
+    total: "88.00",
+    lines: [{ fleetItemId: cruiser.id }],
+  });
 });
 
-test("returns a dragged rental to its origin on a conflict", async ({ page, business, openApp }) => {
+test("returns a dragged rental to its origin on a conflict", async ({
+  page,
+  business,
+  openApp,
+}) => {
   const spark = await business.createFleetItem();
   const booking = await bookHour(business, spark.id, business.getTimeToday("10:00", 1));
   await bookHour(business, spark.id, business.getTimeToday("12:00", 1));
@@ -84,7 +97,11 @@ test("returns a dragged rental to its origin on a conflict", async ({ page, busi
   expect((await business.readBooking(booking.id)).version).toBe(booking.version);
 });
 
-test("scrolls a large fleet while a rental is held at the edge", async ({ page, business, openApp }) => {
+test("scrolls a large fleet while a rental is held at the edge", async ({
+  page,
+  business,
+  openApp,
+}) => {
   const body = { name: "Kayak", type: "kayak", capacity: 1, hourlyPrice: "25", count: 30 } as const;
   const { fleetItems } = await unwrapResponse(business.api.POST("/fleet-items/batch", { body }));
   await bookHour(business, fleetItems[0]!.id, business.getTimeToday("10:00", 1));
@@ -93,13 +110,19 @@ test("scrolls a large fleet while a rental is held at the edge", async ({ page, 
   const grid = await getBox(page.getByTestId("fleet-grid"));
 
   await liftBlock(page, getBlock(page, "Kayak 1"), 0, grid.height - 70);
-  await expect(page.getByRole("button", { name: "Kayak 30, options" })).toBeInViewport({ ratio: 0.95 });
+  await expect(page.getByRole("button", { name: "Kayak 30, options" })).toBeInViewport({
+    ratio: 0.95,
+  });
   await page.mouse.up();
 
   await expect(page.getByRole("dialog").getByText("Kayak 30")).toBeVisible();
 });
 
-test("shows another device's booking and its cancellation within 5 seconds", async ({ page, business, openApp }) => {
+test("shows another device's booking and its cancellation within 5 seconds", async ({
+  page,
+  business,
+  openApp,
+}) => {
   const spark = await business.createFleetItem();
   await openApp();
   await openCalendar(page);
@@ -112,18 +135,28 @@ test("shows another device's booking and its cancellation within 5 seconds", asy
   await expect(getBlock(page, "Spark 1")).toBeHidden({ timeout: LIVE_UPDATE_TIMEOUT_MS });
 });
 
-test("swipes through days, weeks and months, and returns to today", async ({ page, business, openApp }) => {
+test("swipes through days, weeks and months, and returns to today", async ({
+  page,
+  business,
+  openApp,
+}) => {
   await business.createFleetItem();
   await openApp();
   await openCalendar(page);
 
   await swipeToNextPeriod(page, 105);
-  await expect(page.getByRole("button", { name: "Sunday, June 13" })).toHaveAttribute("aria-selected", "true");
+  await expect(page.getByRole("button", { name: "Sunday, June 13" })).toHaveAttribute(
+    "aria-selected",
+    "true",
+  );
   await page.getByTestId("timeline").hover();
   await page.mouse.wheel(2000, 0);
   await expect(page.getByText("6 PM")).toBeInViewport({ ratio: 0.99 });
   await swipeToNextPeriod(page, 300);
-  await expect(page.getByRole("button", { name: "Monday, June 14" })).toHaveAttribute("aria-selected", "true");
+  await expect(page.getByRole("button", { name: "Monday, June 14" })).toHaveAttribute(
+    "aria-selected",
+    "true",
+  );
   await page.getByRole("radio", { name: "Week" }).click();
   await swipeToNextPeriod(page, 300);
   await expect(page.getByText("Jun 21 – 27")).toBeVisible();
@@ -135,7 +168,12 @@ test("swipes through days, weeks and months, and returns to today", async ({ pag
   await expect(page.getByText("June 2027")).toBeVisible();
 });
 
-test("opens offline after a cold start without having been viewed", async ({ page, business, openApp, network }) => {
+test("opens offline after a cold start without having been viewed", async ({
+  page,
+  business,
+  openApp,
+  network,
+}) => {
   const spark = await business.createFleetItem();
   await bookHour(business, spark.id, business.getTimeToday("12:00"));
   await openApp();
@@ -177,7 +215,11 @@ test.describe("on a device in Tokyo", () => {
     expect(bookings).toMatchObject([{ startsAt: "2027-07-10T14:00:00Z" }]);
   });
 
-  test("an overnight rental across the autumn change is on both days", async ({ page, business, openApp }) => {
+  test("an overnight rental across the autumn change is on both days", async ({
+    page,
+    business,
+    openApp,
+  }) => {
     const spark = await business.createFleetItem();
     const lines = [{ fleetItemId: spark.id, durationMinutes: 4 * 60 }];
     await business.createBooking({ startsAt: "2027-11-06T23:00:00-04:00", lines });

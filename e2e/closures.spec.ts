@@ -2,7 +2,11 @@ import { readOutbox } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { confirmDialog } from "./support/stand-ins";
 
-test("closes the fleet, cancels one booking and moves the others together", async ({ page, business, openApp }) => {
+test("closes the fleet, cancels one booking and moves the others together", async ({
+  page,
+  business,
+  openApp,
+}) => {
   const spark = await business.createFleetItem();
   const email = `rider-${business.id}@example.com`;
   const bookings = [];
@@ -36,10 +40,16 @@ test("closes the fleet, cancels one booking and moves the others together", asyn
     { status: "confirmed", startsAt: "2027-06-14T16:00:00Z" },
     { status: "confirmed", startsAt: "2027-06-14T19:00:00Z" },
   ]);
-  await expect.poll(async () => (await readOutbox()).filter(({ recipient }) => recipient === email)).toHaveLength(2);
+  await expect
+    .poll(async () => (await readOutbox()).filter(({ recipient }) => recipient === email))
+    .toHaveLength(2);
 });
 
-test("closes one craft from its name, then removes the closure", async ({ page, business, openApp }) => {
+test("closes one craft from its name, then removes the closure", async ({
+  page,
+  business,
+  openApp,
+}) => {
   await business.createFleetItem();
   await openApp();
   await page.getByRole("tab", { name: "Calendar" }).click();

@@ -93,6 +93,7 @@ export const LineBlock = memo(function LineBlock({
         status === "pending" && styles.pending,
         block.startsBeforeAxis && styles.openStart,
         block.endsAfterAxis && styles.openEnd,
+        isWide && styles.clipped,
         isLifted && styles.lifted,
       ]}
     >
@@ -111,13 +112,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   block: {
     position: "absolute",
     justifyContent: "center",
-    overflow: "hidden",
     paddingLeft: 6,
     borderRadius: radii.badge,
   },
   pending: { borderWidth: 1.5, borderColor: colors.warning, borderStyle: "dashed", paddingLeft: 5 },
   openStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   openEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  clipped: { overflow: "hidden" },
   lifted: { opacity: 0.35 },
   name: { lineHeight: 15, letterSpacing: -0.1 },
   status: { fontSize: 11, lineHeight: 14 },

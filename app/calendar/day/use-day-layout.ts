@@ -1,6 +1,7 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import { useNow } from "@/hooks/use-now";
+import { usePendingChanges } from "@/hooks/use-pending-changes";
 import { useBusiness } from "@/hooks/use-session";
 import type { CalendarDay } from "@/lib/api/schema";
 
@@ -9,6 +10,7 @@ import { calculateDayLayout, listLineSpans } from "../layout/day-layout";
 import { MINUTE_MS } from "../layout/metrics";
 import { toTimeSpan } from "../layout/occupancy";
 import { getDayAxis } from "../layout/time-axis";
+import { applyPendingInspections } from "./pending-inspections";
 
 export type DayLayout = ReturnType<typeof useDayLayout>;
 
@@ -16,9 +18,13 @@ const EMPTY_DAY: CalendarDay = { lines: [], periods: [] };
 
 export function useDayLayout(date: string, { lines, periods }: CalendarDay = EMPTY_DAY) {
   const business = useBusiness();
-  const nowMs = useNow().toMillis();
+  const nowMs = useDeferredValue(useNow().toMillis());
   const day = useMemo(() => buildBusinessDay(date, business), [date, business]);
-  const spans = useMemo(() => listLineSpans(lines, nowMs), [lines, nowMs]);
+  const changes = usePendingChanges();
+  const spans = useMemo(
+    () => listLineSpans(applyPendingInspections(lines, changes), nowMs),
+    [lines, changes, nowMs],
+  );
 
   const { startMs, endMs } = getDayAxis(day, [
     ...spans,

@@ -4,6 +4,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useRef,
   useState,
   type ReactNode,
 } from "react";
@@ -20,7 +21,7 @@ import { ROW_HEIGHT } from "../layout/metrics";
 import type { GridScroll } from "./use-grid-scroll";
 
 const OVERSCAN = 5 * ROW_HEIGHT;
-const MAX_ROWS_PER_COMMIT = 2;
+const MAX_ROWS_PER_FRAME = 2;
 
 interface RowWindow {
   rows: FleetRow[];
@@ -53,7 +54,7 @@ function advanceWindow(window: RowWindow, top: number, height: number): RowWindo
     window.mountedRows,
     targetRows,
     top + height / 2,
-    MAX_ROWS_PER_COMMIT,
+    MAX_ROWS_PER_FRAME,
   );
   return mountedRows === window.mountedRows && top === window.top
     ? window
@@ -62,7 +63,7 @@ function advanceWindow(window: RowWindow, top: number, height: number): RowWindo
 
 /**
  * A new period first mounts only the rows in the viewport. All others, then and while scrolling,
- * mount a few at a time in transitions, so that no commit is long.
+ * mount a few per frame in transitions, so that no task is long.
  */
 export function useRowWindow(rows: FleetRow[], periodKey: string, scroll: GridScroll) {
   const { scrollY, contentOffset, viewportHeight } = scroll;
@@ -73,24 +74,39 @@ export function useRowWindow(rows: FleetRow[], periodKey: string, scroll: GridSc
     setWindow(createWindow(rows, periodKey, window.top, viewportHeight));
   }
 
-  const moveWindow = useCallback(
-    (top?: number) =>
-      startTransition(() =>
-        setWindow((current) => advanceWindow(current, top ?? current.top, viewportHeight)),
-      ),
-    [viewportHeight],
-  );
+  const topRef = useRef(contentOffset.y);
+  /** Requests the next step. It is null from that request until the step has committed. */
+  const requestStepRef = useRef<(() => void) | null>(null);
   useEffect(() => {
-    if (advanceWindow(window, window.top, viewportHeight) !== window) moveWindow();
-  }, [moveWindow, viewportHeight, window]);
+    let frameId: number | undefined;
+    requestStepRef.current = () => {
+      if (advanceWindow(window, topRef.current, viewportHeight) === window) return;
+      requestStepRef.current = null;
+      frameId = requestAnimationFrame(() => {
+        const top = topRef.current;
+        // A copy, so that this effect runs again even if the scroll has returned meanwhile.
+        startTransition(() =>
+          setWindow((current) => ({ ...advanceWindow(current, top, viewportHeight) })),
+        );
+      });
+    };
+    requestStepRef.current();
+    return () => {
+      if (frameId !== undefined) cancelAnimationFrame(frameId);
+    };
+  }, [viewportHeight, window]);
 
+  const reportTop = useCallback((top: number) => {
+    topRef.current = top;
+    requestStepRef.current?.();
+  }, []);
   const reportedTop = useSharedValue(contentOffset.y);
   const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
     scrollY.set(y);
     const top = Math.round(y / ROW_HEIGHT) * ROW_HEIGHT;
     if (top === reportedTop.get()) return;
     reportedTop.set(top);
-    scheduleOnRN(moveWindow, top);
+    scheduleOnRN(reportTop, top);
   });
 
   return { mountedRows: window.mountedRows, onScroll };

@@ -1,5 +1,7 @@
 import { DateTime } from "luxon";
 
+import { toDateTime } from "@/lib/time";
+
 import { getActiveSpan, type BusinessDay } from "./business-day";
 import { HOUR_MS, HOUR_WIDTH } from "./metrics";
 import { spansOverlap, type TimeSpan } from "./occupancy";
@@ -49,7 +51,7 @@ export function projectSpan(axis: TimeSpan, span: TimeSpan): HorizontalRange | n
 export function listHourTicks(axis: TimeSpan, timeZone: string): HourTick[] {
   const ticks = [];
   for (let timeMs = axis.startMs; timeMs < axis.endMs; timeMs += HOUR_MS) {
-    const time = DateTime.fromMillis(timeMs, { zone: timeZone });
+    const time = toDateTime(DateTime.fromMillis(timeMs, { zone: "utc" }), timeZone);
     const label = time.toFormat(time.minute === 0 ? "h a" : "h:mm a");
     ticks.push({ x: convertTimeToX(axis, timeMs), label });
   }

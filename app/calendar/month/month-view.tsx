@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
-import { View } from "react-native";
+import { useDeferredValue, useMemo } from "react";
+import { FlatList, View } from "react-native";
 
 import { ClosureRow } from "@/app/closures/closure-row";
 import { BookingCard } from "@/components/booking-card";
@@ -12,14 +12,15 @@ import {
   ListGroup,
   ListSkeleton,
   QueryState,
-  ScreenList,
   Text,
   Touchable,
+  useRefreshControl,
 } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useBookingsQuery } from "@/hooks/use-bookings";
 import { useCalendarDayQuery, useDayLoadsQuery } from "@/hooks/use-calendar";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useListWithPendingChanges } from "@/hooks/use-pending-changes";
 import { createThemedStyles } from "@/hooks/use-theme";
 import type { BookingSummary } from "@/lib/api/schema";
 import { isBookingCancelled } from "@/lib/booking-status";
@@ -30,7 +31,7 @@ import { PeriodSwipe } from "../period-swipe";
 import type { CalendarViewProps } from "../view-props";
 import { MonthGrid } from "./month-grid";
 
-const DRAW_DISTANCE = 120;
+const FIRST_PAINT_CARD_COUNT = 3;
 
 const renderBooking = ({ item }: { item: BookingSummary }) => <BookingCard booking={item} />;
 const getBookingKey = (booking: BookingSummary) => booking.id;
@@ -50,21 +51,25 @@ export function MonthView({
   const bookingsQuery = useBookingsQuery(date, date);
   const dayQuery = useCalendarDayQuery(date);
 
+  const isFirstPaint = useDeferredValue(date) !== date;
   const load = loadsQuery.data?.[getDayOfMonth(date) - 1];
+  const allBookings = useListWithPendingChanges(bookingsQuery.data);
   const bookings = useMemo(
     () =>
-      bookingsQuery.data?.filter(
+      allBookings?.filter(
         (booking) =>
           !isBookingCancelled(booking) &&
           (!type || booking.lines.some((line) => line.fleetItemType === type)),
       ),
-    [bookingsQuery.data, type],
+    [allBookings, type],
   );
   const periods = (dayQuery.data?.periods ?? []).filter(
     ({ fleetItemId }) => !fleetItemId || fleetItems.some(({ id }) => id === fleetItemId),
   );
   const refresh = () =>
     Promise.all([loadsQuery.refetch(), bookingsQuery.refetch(), dayQuery.refetch()]);
+
+  const refreshControl = useRefreshControl(refresh);
 
   const header = (
     <>
@@ -112,13 +117,17 @@ export function MonthView({
   );
 
   return (
-    <ScreenList
-      hasAddButton
-      drawDistance={DRAW_DISTANCE}
-      data={bookings}
+    // Unlike FlashList, it paints the grid and the first cards after a single layout pass.
+    <FlatList
+      initialNumToRender={FIRST_PAINT_CARD_COUNT}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      data={isFirstPaint ? bookings?.slice(0, FIRST_PAINT_CARD_COUNT) : bookings}
       renderItem={renderBooking}
       keyExtractor={getBookingKey}
-      onRefresh={refresh}
+      refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryState
@@ -142,6 +151,8 @@ export function MonthView({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: sizes.addButtonClearance },
+  header: { gap: spacing.md },
   grid: {
     marginTop: -spacing.gutter,
     marginHorizontal: -spacing.gutter,

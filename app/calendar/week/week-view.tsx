@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useCalendarWeekQuery, useDayLoadsQuery } from "@/hooks/use-calendar";
@@ -54,7 +54,7 @@ function WeekGrid({ date, dates, week, fleetItems, scrollY, onOpenDay, onRefresh
   const styles = useStyles();
   const business = useBusiness();
   const today = useToday();
-  const nowMs = useNow().toMillis();
+  const nowMs = useDeferredValue(useNow().toMillis());
   const laneWidth = useWindowDimensions().width - NAME_COLUMN_WIDTH;
   const rows = useFleetRows(fleetItems, week?.fleetItems);
   const scroll = useGridScroll(scrollY);
