@@ -10,12 +10,14 @@ import { BLOCK_STATUSES } from "../block-statuses";
 import type { LineBlockLayout } from "../layout/day-layout";
 import { BLOCK_HEIGHT, BLOCK_INSET, HOUR_WIDTH, MAX_GRID_FONT_SCALE } from "../layout/metrics";
 import { TapTarget } from "../tap-target";
-import { formatLineStatus, formatLineTime, formatShortName } from "./line-text";
+import { formatInitials, formatLineStatus, formatLineTime, formatShortName } from "./line-text";
 import { StickyLabel } from "./sticky-label";
 import { LONG_PRESS_MS } from "./use-line-drag";
 
 /** A wide block shows the full name, and keeps it on screen while scrolling. */
 const MIN_WIDE_WIDTH = 1.75 * HOUR_WIDTH;
+/** A narrower block has room for initials only. */
+const MIN_NAME_WIDTH = 0.75 * HOUR_WIDTH;
 const MIN_TEXT_WIDTH = 30;
 
 const UNMOVABLE_MESSAGES: Partial<Record<LineBlockLayout["status"], string>> = {
@@ -48,7 +50,10 @@ export const LineBlock = memo(function LineBlock({
   const statusText = formatLineStatus(block);
   const time = formatLineTime(block, formatters);
   const isWide = width >= MIN_WIDE_WIDTH;
-  const name = isWide ? line.customerName : formatShortName(line.customerName);
+  const isNarrow = width < MIN_NAME_WIDTH;
+  const name = isWide
+    ? line.customerName
+    : (isNarrow ? formatInitials : formatShortName)(line.customerName);
   const hasTwoLines = height === BLOCK_HEIGHT;
   const unmovableMessage = UNMOVABLE_MESSAGES[status];
   const delivery = line.hasDelivery && "Delivery";
@@ -64,7 +69,7 @@ export const LineBlock = memo(function LineBlock({
       >
         {hasTwoLines || !isWide ? name : `${name} · ${statusText}`}
       </Text>
-      {hasTwoLines && (
+      {hasTwoLines && !isNarrow && (
         <Text
           variant="caption"
           color={text}

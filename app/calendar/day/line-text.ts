@@ -12,6 +12,12 @@ export function formatShortName(name: string): string {
   return initial ? `${firstName} ${initial}.` : name;
 }
 
+/** "Marcus Webb" is "MW". */
+export function formatInitials(name: string): string {
+  const [firstName = "", ...otherNames] = name.split(" ");
+  return [firstName, ...otherNames.slice(-1)].map(([initial]) => initial).join("");
+}
+
 export function formatLineStatus({ line, status, endMs }: LineSpan): string {
   if (status !== "overdue" || line.dueAt === null) return BLOCK_STATUSES[status].label;
   return formatLateness(Math.max(1, Math.floor((endMs - Date.parse(line.dueAt)) / MINUTE_MS)));
