@@ -59,8 +59,8 @@ export const FleetTile = memo(function FleetTile({
           variant="caption"
           color={hasConflict ? "error" : "muted"}
           style={styles.caption}
-          numberOfLines={isBusy ? 2 : 1}
-          adjustsFontSizeToFit={!isBusy}
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {caption}
         </Text>

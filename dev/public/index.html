@@ -26,6 +26,12 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone keeps the layout of a covered screen. With display: none, a list on it would
+         measure rows of no height, mount them all and lose its scroll position. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
