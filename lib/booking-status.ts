@@ -27,6 +27,11 @@ export function isBookingOpen({ status }: { status: BookingStatus }): boolean {
   return status === "pending" || status === "confirmed" || status === "checked_out";
 }
 
+/** Whether the booking is open with nothing checked out, so that it can be moved or cancelled. */
+export function isBookingUnstarted({ status }: { status: BookingStatus }): boolean {
+  return status === "pending" || status === "confirmed";
+}
+
 export function isBookingCancelled({ status }: { status: BookingStatus }): boolean {
   return status === "cancelled" || status === "no_show";
 }

@@ -1,6 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./time";
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;

@@ -18,7 +18,7 @@ const DATE_FORMATS = {
 
 export type DateStyle = keyof typeof DATE_FORMATS;
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 export function toDateTime(value: TimeInput, timeZone: string): DateTime {
   const zone = getZone(timeZone);

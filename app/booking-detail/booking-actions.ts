@@ -3,7 +3,7 @@
 import type { DateTime } from "luxon";
 
 import type { BookingDetail, BookingLineDetail } from "@/lib/api/schema";
-import { getOverdueMinutes, isBookingCancelled } from "@/lib/booking-status";
+import { getOverdueMinutes, isBookingCancelled, isBookingUnstarted } from "@/lib/booking-status";
 import { getMinutesBetween } from "@/lib/time";
 
 const NO_SHOW_DELAY_MINUTES = 60;
@@ -14,8 +14,8 @@ export function getOpenLines({ lines }: BookingDetail): BookingLineDetail[] {
   return lines.filter(({ state }) => state === "reserved" || state === "out");
 }
 
-export function canCancel({ status }: BookingDetail): boolean {
-  return status === "pending" || status === "confirmed";
+export function canCancel(booking: BookingDetail): boolean {
+  return isBookingUnstarted(booking);
 }
 
 export function canMarkNoShow(booking: BookingDetail, now: DateTime): boolean {

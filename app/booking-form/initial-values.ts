@@ -1,10 +1,10 @@
 import type { BookingDetail, BookingLineDetail } from "@/lib/api/schema";
 import { getAmountSign } from "@/lib/money";
+import { MINUTE_MS } from "@/lib/time";
 
 import type { BookingFormValues, LineValue, SelectedCustomer } from "./form-values";
 
 export const DEFAULT_DURATION_MINUTES = 60;
-const MINUTE_MS = 60_000;
 
 export const BLANK_VALUES: BookingFormValues = {
   customer: null,

@@ -14,6 +14,7 @@ import {
 import { useClosureQuery } from "@/hooks/use-closures";
 import { isApiError } from "@/lib/api/errors";
 import type { BookingSummary, UnavailabilityPeriodDetail } from "@/lib/api/schema";
+import { isBookingUnstarted } from "@/lib/booking-status";
 import { formatCount } from "@/lib/text";
 
 import { AffectedBookingRow } from "./affected-booking-row";
@@ -51,10 +52,6 @@ export function ClosureDetailScreen({ route }: ScreenProps<"ClosureDetail">) {
   );
 }
 
-function isChangeable({ status }: BookingSummary): boolean {
-  return status === "pending" || status === "confirmed";
-}
-
 function ClosureDetail({
   closure,
   onRefresh,
@@ -65,7 +62,7 @@ function ClosureDetail({
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [batch, setBatch] = useState<Batch | null>(null);
   const { affectedBookings } = closure;
-  const changeableBookings = affectedBookings.filter(isChangeable);
+  const changeableBookings = affectedBookings.filter(isBookingUnstarted);
   const checkedBookings = changeableBookings.filter(({ id }) => checkedIds.includes(id));
   const targets = (checkedBookings.length > 0 ? checkedBookings : changeableBookings).slice(
     0,
@@ -127,7 +124,7 @@ function ClosureDetail({
           <AffectedBookingRow
             booking={booking}
             isChecked={checkedIds.includes(booking.id)}
-            onToggle={isChangeable(booking) ? () => toggleBooking(booking.id) : undefined}
+            onToggle={isBookingUnstarted(booking) ? () => toggleBooking(booking.id) : undefined}
           />
         )}
       />

@@ -26,7 +26,7 @@ export function ClosureMenu({ closure }: { closure: UnavailabilityPeriodResponse
   const canReopen =
     getClosurePhase(closure, now.toMillis()) === "current" && Date.parse(startsAt) < now.toMillis();
 
-  const reopen = () =>
+  const endClosureNow = () =>
     runConfirmedAction({
       confirmation: {
         title: "Reopen now?",
@@ -45,7 +45,7 @@ export function ClosureMenu({ closure }: { closure: UnavailabilityPeriodResponse
       successMessage: "Open again",
     });
 
-  const remove = () =>
+  const removeClosure = () =>
     runConfirmedAction({
       confirmation: {
         title: "Remove this closure?",
@@ -64,12 +64,12 @@ export function ClosureMenu({ closure }: { closure: UnavailabilityPeriodResponse
       icon: "pencil-outline",
       onPress: () => navigation.navigate("EditClosure", { closureId: id }),
     },
-    canReopen && { label: "Reopen now", icon: "lock-open-variant-outline", onPress: reopen },
+    canReopen && { label: "Reopen now", icon: "lock-open-variant-outline", onPress: endClosureNow },
     isOwner && {
       label: "Remove closure",
       icon: "trash-can-outline",
       destructive: true,
-      onPress: remove,
+      onPress: removeClosure,
     },
   ];
   return (

@@ -4,8 +4,6 @@ import type { LocaleOptions } from "@/lib/api/schema";
 import { getDeviceCountry, getDeviceTimeZone } from "@/lib/device-locale";
 import { isSameTimeZone } from "@/lib/time-zone";
 
-export const MAX_NAME_LENGTH = 100;
-
 const TAX_PCT_MESSAGE = "Enter a rate from 0 to 100, like 7.25.";
 
 export const businessSchema = z.object({

@@ -23,9 +23,10 @@ import { useSignOut } from "@/hooks/use-sign-out";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { applyFieldErrors } from "@/lib/api/field-errors";
 import type { LocaleOptions } from "@/lib/api/schema";
+import { MAX_NAME_LENGTH } from "@/lib/form-schemas";
 import { listCountryChoices, listCurrencyChoices, listTimeZoneChoices } from "@/lib/locale-options";
 
-import { businessSchema, getDefaultValues, MAX_NAME_LENGTH } from "./business-form";
+import { businessSchema, getDefaultValues } from "./business-form";
 
 function useHeaderProps() {
   const navigation = useNavigation();

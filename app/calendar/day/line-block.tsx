@@ -5,6 +5,7 @@ import { showToast, Text } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import type { Formatters } from "@/lib/formatters";
+import { joinDetails } from "@/lib/text";
 
 import { BLOCK_STATUSES } from "../block-statuses";
 import type { LineBlockLayout } from "../layout/day-layout";
@@ -77,7 +78,7 @@ export const LineBlock = memo(function LineBlock({
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           style={styles.status}
         >
-          {[statusText, isWide && delivery].filter(Boolean).join(" · ")}
+          {joinDetails(statusText, isWide && delivery)}
         </Text>
       )}
     </>
