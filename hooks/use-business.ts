@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { api, unwrapResponse } from "@/lib/api/client";
 import type { BusinessUpdate } from "@/lib/api/schema";
@@ -15,5 +15,12 @@ export function useUpdateBusinessMutation() {
         (session) => session && { ...session, business },
       );
     },
+  });
+}
+
+export function useCurrencyStatusQuery() {
+  return useQuery({
+    queryKey: ["currency-status"],
+    queryFn: ({ signal }) => unwrapResponse(api.GET("/business/currency-status", { signal })),
   });
 }

@@ -39,6 +39,14 @@ test("explains that the currency is fixed once there are bookings", async () => 
   expect(await screen.findByText(/already have bookings in USD/)).toBeOnTheScreen();
 });
 
+test("disables the currency once there are bookings", async () => {
+  mockApi.GET("/business/currency-status", { isFixed: true });
+  await renderScreen(RegionScreen);
+
+  await screen.findByText("Fixed, since you have bookings.");
+  expect(screen.getByRole("button", { name: /^Currency/ })).toBeDisabled();
+});
+
 test("is read-only for staff", async () => {
   await renderScreen(RegionScreen, { role: "staff" });
 

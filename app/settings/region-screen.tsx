@@ -6,7 +6,7 @@ import { businessSchema } from "@/app/onboarding/business-form";
 import { FormLoader } from "@/components/form-loader";
 import { FormScreen, FormSelectField, FormTextField } from "@/components/ui";
 import { useFormSubmit } from "@/components/use-form-submit";
-import { useUpdateBusinessMutation } from "@/hooks/use-business";
+import { useCurrencyStatusQuery, useUpdateBusinessMutation } from "@/hooks/use-business";
 import { useLocalesQuery } from "@/hooks/use-locales";
 import { useBusiness, useIsOwner } from "@/hooks/use-session";
 import type { LocaleOptions } from "@/lib/api/schema";
@@ -34,6 +34,7 @@ function RegionForm({ locales }: { locales: LocaleOptions }) {
   const { taxPct, currency, timeZone, country } = useBusiness();
   const isOwner = useIsOwner();
   const updateMutation = useUpdateBusinessMutation();
+  const isCurrencyFixed = useCurrencyStatusQuery().data?.isFixed;
   const [defaultValues] = useState({ taxPct: String(Number(taxPct)), currency, timeZone, country });
   const form = useForm({ resolver: zodResolver(regionSchema), defaultValues });
   const { control } = form;
@@ -63,7 +64,12 @@ function RegionForm({ locales }: { locales: LocaleOptions }) {
         control={control}
         name="currency"
         label="Currency"
-        hint="Fixed after your first booking. Prices aren’t converted."
+        hint={
+          isCurrencyFixed
+            ? "Fixed, since you have bookings."
+            : "Fixed after your first booking. Prices aren’t converted."
+        }
+        disabled={isCurrencyFixed || !isOwner}
         options={listCurrencyChoices(locales)}
       />
       <FormSelectField

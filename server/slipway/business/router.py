@@ -3,7 +3,12 @@ from fastapi import APIRouter
 from slipway.accounts.dependencies import OwnerContext, SignedInCaller, StaffContext
 from slipway.business import service
 from slipway.business.locales import LocaleOptions, get_locale_options
-from slipway.business.schemas import BusinessCreate, BusinessResponse, BusinessUpdate
+from slipway.business.schemas import (
+    BusinessCreate,
+    BusinessResponse,
+    BusinessUpdate,
+    CurrencyStatus,
+)
 from slipway.core.idempotency import Idempotency
 
 router = APIRouter(tags=["business"])
@@ -34,3 +39,8 @@ async def get_business(context: StaffContext) -> BusinessResponse:
 @router.patch("/business")
 async def update_business(context: OwnerContext, body: BusinessUpdate) -> BusinessResponse:
     return BusinessResponse.from_record(await service.update_business(context, body))
+
+
+@router.get("/business/currency-status")
+async def get_currency_status(context: StaffContext) -> CurrencyStatus:
+    return CurrencyStatus(is_fixed=await service.has_bookings(context))

@@ -80,3 +80,7 @@ class BusinessResponse(ApiModel):
     late_hourly_fee: Decimal | None
     fuel_quarter_fee: Decimal
     lost_vest_fee: Decimal
+
+
+class CurrencyStatus(ApiModel):
+    is_fixed: bool

@@ -54,8 +54,12 @@ async def update_business(context: BusinessContext, request: BusinessUpdate) -> 
     return business.sqlmodel_update(changes)
 
 
-async def require_no_bookings(context: BusinessContext) -> None:
+async def has_bookings(context: BusinessContext) -> bool:
     last_number = await read_counter(context.session, context.business.id, "booking_number")
-    if last_number != INITIAL_VALUES["booking_number"]:
+    return last_number != INITIAL_VALUES["booking_number"]
+
+
+async def require_no_bookings(context: BusinessContext) -> None:
+    if await has_bookings(context):
         message = f"currency={context.business.currency} is fixed after the first booking"
         raise ConflictError("currency_fixed", message)

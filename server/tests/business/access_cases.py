@@ -8,5 +8,6 @@ async def build_access_cases(owner, jet_ski, booking):
         AccessCase("create_business", "/business", "account", request={"json": BUSINESS}),
         AccessCase("get_business", "/business", "staff"),
         AccessCase("update_business", "/business", "owner", request={"json": {"taxPct": "5"}}),
+        AccessCase("get_currency_status", "/business/currency-status", "staff"),
         AccessCase("get_revision", "/changes", "staff"),
     ]

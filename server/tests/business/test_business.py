@@ -39,6 +39,12 @@ async def test_tax_accepts_a_decimal_comma(owner):
     assert owner.business["taxPct"] == "7.25"
 
 
+async def test_currency_status_changes_with_the_first_booking(owner, jet_ski):
+    assert await owner.get_json("/business/currency-status") == {"isFixed": False}
+    await owner.create_booking(jet_ski)
+    assert await owner.get_json("/business/currency-status") == {"isFixed": True}
+
+
 async def test_currency_is_fixed_after_the_first_booking(owner, booking):
     response = await owner.patch("/business", json={"currency": "EUR"})
     assert read_error(response) == (409, "currency_fixed")
