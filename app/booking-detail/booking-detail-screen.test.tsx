@@ -152,6 +152,13 @@ it("does not offer staff the refund of a credit", async () => {
   expect(screen.queryByRole("button", { name: "Refund credit" })).not.toBeOnTheScreen();
 });
 
+it("warns about a reserved craft that is in maintenance", async () => {
+  mockApi.GET("/fleet-items", [buildFleetItem({ status: "maintenance" })]);
+  await renderDetail();
+
+  expect(await screen.findByText("Spark 1 is out of service")).toBeOnTheScreen();
+});
+
 it("cancels without a fee by default and says what becomes credit", async () => {
   const cancelBooking = mockApi.POST(
     "/bookings/{id}/cancel",

@@ -1,4 +1,5 @@
 import { Banner } from "@/components/ui";
+import { useFleetItemsQuery } from "@/hooks/use-fleet-items";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useNow } from "@/hooks/use-now";
 import type { BookingDetail, BookingLineDetail } from "@/lib/api/schema";
@@ -18,8 +19,23 @@ export function BookingNotices({ booking, onSwapLine, onMarkNoShow }: BookingNot
   const { formatTime, formatDateTime, toIsoDate } = useFormatters();
   const formatDueTime = (time: string) =>
     toIsoDate(time) === toIsoDate(now) ? formatTime(time) : formatDateTime(time);
+  const { data: fleetItems = [] } = useFleetItemsQuery();
+  const inactiveIds = fleetItems.filter(({ status }) => status !== "active").map(({ id }) => id);
+  const inactiveLines = booking.lines.filter(
+    ({ state, fleetItemId }) => state === "reserved" && inactiveIds.includes(fleetItemId),
+  );
   return (
     <>
+      {inactiveLines.map((line) => (
+        <Banner
+          key={line.id}
+          tone="warning"
+          icon="wrench-outline"
+          title={`${line.fleetItemName} is out of service`}
+          message="It can’t go out until it is active again."
+          action={{ label: "Choose another craft", onPress: () => onSwapLine(line) }}
+        />
+      ))}
       {findLinesAwaitingReturn(booking.lines, now).map((line) => (
         <Banner
           key={line.id}
