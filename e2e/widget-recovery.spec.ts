@@ -100,7 +100,7 @@ test("frees the held slot when the customer goes back from the deposit", async (
 
   await expect(widget.root.getByLabel("Card number")).toBeVisible();
   const statuses = (await listTomorrowsBookings(business)).map(({ status }) => status);
-  expect(statuses.sort()).toEqual(["cancelled", "pending"]);
+  expect(statuses).toEqual(["pending"]);
 });
 
 test("books and charges once when both responses are lost", async ({
