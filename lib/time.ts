@@ -1,5 +1,6 @@
 import { DateTime, Settings } from "luxon";
 
+import { memoize } from "./memoize";
 import { getZone } from "./time-zone";
 
 // With this locale Luxon formats from its own English tables instead of calling Intl.
@@ -20,13 +21,26 @@ export type DateStyle = keyof typeof DATE_FORMATS;
 
 export const MINUTE_MS = 60_000;
 
+// Lists and calendar pages parse and format the same few times on every render.
+const parseIso = memoize((value: string, timeZone: string) =>
+  DateTime.fromISO(value, { zone: getZone(timeZone) }),
+);
+const formatsByDateTime = new WeakMap<DateTime, Record<string, string>>();
+
 export function toDateTime(value: TimeInput, timeZone: string): DateTime {
-  const zone = getZone(timeZone);
-  return typeof value === "string" ? DateTime.fromISO(value, { zone }) : value.setZone(zone);
+  return typeof value === "string" ? parseIso(value, timeZone) : value.setZone(getZone(timeZone));
+}
+
+/** `pattern` is a Luxon format. */
+function formatPattern(value: TimeInput, timeZone: string, pattern: string): string {
+  const dateTime = toDateTime(value, timeZone);
+  const formats = formatsByDateTime.get(dateTime) ?? {};
+  formatsByDateTime.set(dateTime, formats);
+  return (formats[pattern] ??= dateTime.toFormat(pattern));
 }
 
 export function toIsoDate(value: TimeInput, timeZone: string): string {
-  return toDateTime(value, timeZone).toFormat("yyyy-MM-dd");
+  return formatPattern(value, timeZone, "yyyy-MM-dd");
 }
 
 /** Returns the ISO instant of the wall-clock `time` (`HH:mm`) on `date` in `timeZone`. */
@@ -45,15 +59,15 @@ export function getMinutesBetween(start: TimeInput, end: TimeInput): number {
 }
 
 export function formatTime(value: TimeInput, timeZone: string): string {
-  return toDateTime(value, timeZone).toFormat("h:mm a");
+  return formatPattern(value, timeZone, "h:mm a");
 }
 
 export function formatDate(value: TimeInput, timeZone: string, style: DateStyle = "long"): string {
-  return toDateTime(value, timeZone).toFormat(DATE_FORMATS[style]);
+  return formatPattern(value, timeZone, DATE_FORMATS[style]);
 }
 
 export function formatDateTime(value: TimeInput, timeZone: string): string {
-  return toDateTime(value, timeZone).toFormat("LLL d, h:mm a");
+  return formatPattern(value, timeZone, "LLL d, h:mm a");
 }
 
 /** "9:30 – 10:30 AM", "11:00 AM – 1:00 PM", or both dates when the range spans days. */
@@ -64,11 +78,11 @@ export function formatTimeRange(
 ): string {
   const start = toDateTime(startValue, timeZone);
   const end = toDateTime(endValue, timeZone);
-  if (start.toISODate() !== end.toISODate()) {
+  if (toIsoDate(start, timeZone) !== toIsoDate(end, timeZone)) {
     return `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`;
   }
   const hasSameMeridiem = start.hour < 12 === end.hour < 12;
-  return `${start.toFormat(hasSameMeridiem ? "h:mm" : "h:mm a")} – ${formatTime(end, timeZone)}`;
+  return `${formatPattern(start, timeZone, hasSameMeridiem ? "h:mm" : "h:mm a")} – ${formatTime(end, timeZone)}`;
 }
 
 /** "Today", "Tomorrow", "Yesterday", "Sat, Jun 12", or "Jun 12, 2026" in another year. */

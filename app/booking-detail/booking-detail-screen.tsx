@@ -19,6 +19,7 @@ import {
 } from "@/components/ui";
 import { radii, sizes } from "@/constants/theme";
 import { useBookingQuery } from "@/hooks/use-bookings";
+import { useHasPainted } from "@/hooks/use-has-painted";
 import { useWithPendingChanges } from "@/hooks/use-pending-changes";
 import { isApiError } from "@/lib/api/errors";
 import type { BookingLineDetail } from "@/lib/api/schema";
@@ -34,6 +35,7 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   const { bookingId } = route.params;
   const bookingQuery = useBookingQuery(bookingId);
   const booking = useWithPendingChanges(bookingQuery.data);
+  const hasPainted = useHasPainted();
   const [sheet, setSheet] = useState<BookingSheet | null>(null);
 
   if (isApiError(bookingQuery.error) && bookingQuery.error.status === 404) {
@@ -102,10 +104,14 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
               ))}
               <BookingLedger booking={loadedBooking} />
             </Card>
-            <BookingWaiversCard booking={loadedBooking} />
-            {!loadedBooking.reviewFlag && <BookingInspectionsCard booking={loadedBooking} />}
-            <BookingMessagesCard booking={loadedBooking} />
-            <BookingSheets booking={loadedBooking} sheet={sheet} onChange={setSheet} />
+            {hasPainted && (
+              <>
+                <BookingWaiversCard booking={loadedBooking} />
+                {!loadedBooking.reviewFlag && <BookingInspectionsCard booking={loadedBooking} />}
+                <BookingMessagesCard booking={loadedBooking} />
+                <BookingSheets booking={loadedBooking} sheet={sheet} onChange={setSheet} />
+              </>
+            )}
           </>
         )}
       </QueryState>

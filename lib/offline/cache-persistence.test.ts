@@ -93,3 +93,15 @@ test("starts empty when the stored cache is corrupt", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
   expect((await restartAs("account-a")).getQueryCache().getAll()).toEqual([]);
 });
+
+test("does not save again after a refetch with an equal response", async () => {
+  const queryClient = new QueryClient();
+  const unsubscribe = persistCache(queryClient, "account-a");
+  queryClient.setQueryData(["fleet-items"], ["Spark 1"]);
+  await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+  await AsyncStorage.clear();
+  queryClient.setQueryData(["fleet-items"], ["Spark 1"]);
+  await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+  unsubscribe();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

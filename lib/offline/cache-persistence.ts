@@ -44,13 +44,17 @@ function serializeCache(client: PersistedClient): string {
   const queries = client.clientState.queries
     .filter((query) => getPriority(query) > client.timestamp - MAX_QUERY_AGE_MS)
     .sort((left, right) => getPriority(right) - getPriority(left))
-    .map((query) => ({
-      ...query,
-      promise: undefined,
-      state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => (remainingLength -= JSON.stringify(query).length) >= 0);
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+    .map((query) =>
+      JSON.stringify({
+        ...query,
+        promise: undefined,
+        state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
+      }),
+    )
+    .filter((queryJson) => (remainingLength -= queryJson.length) >= 0);
+  // Joining the measured strings halves the time for which a save blocks the UI.
+  const clientState = `{"mutations":[],"queries":[${queries.join()}]}`;
+  return `{"buster":${JSON.stringify(client.buster)},"timestamp":${client.timestamp},"clientState":${clientState}}`;
 }
 
 function createPersister(): Persister {
@@ -84,6 +88,8 @@ export async function restoreCache(
 /** Stores the cache shortly after it changes. Returns the unsubscribe function. */
 export function persistCache(queryClient: QueryClient, accountId: string): () => void {
   const persister = createPersister();
+  // A refetch with an equal response keeps the same object, and needs no save.
+  const storedData = new WeakMap<object, unknown>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function saveCache(): void {
@@ -100,10 +106,15 @@ export function persistCache(queryClient: QueryClient, accountId: string): () =>
   // The library's own subscription dehydrates the whole cache on every event, which is quadratic
   // when a day's bookings arrive at once.
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    const hasDataChanged =
-      event.type === "removed" || (event.type === "updated" && event.action.type === "success");
-    if (hasDataChanged && shouldPersistQuery(event.query))
+    const { type, query } = event;
+    const hasNewData =
+      type === "updated" &&
+      event.action.type === "success" &&
+      query.state.data !== storedData.get(query);
+    if ((hasNewData || type === "removed") && shouldPersistQuery(query)) {
+      storedData.set(query, query.state.data);
       timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
+    }
   });
   // Timers stop in the background, where the system may end the process without notice.
   const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {

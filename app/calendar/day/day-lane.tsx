@@ -39,7 +39,7 @@ interface DayLaneProps {
   /** Maintenance has no start time, so it is not drawn on past days. */
   isPastDay: boolean;
   liftedLineId: string | undefined;
-  /** Limits the blocks to those in this range. */
+  /** Set for the first paint, which has only the blocks in this range and no turnarounds. */
   renderedRange: HorizontalRange | undefined;
   scrollX: SharedValue<number>;
   actions: LaneActions;
@@ -64,6 +64,7 @@ export const DayLane = memo(function DayLane({
 
   const isRendered = (range: HorizontalRange) =>
     !renderedRange || rangesIntersect(range, renderedRange);
+  const turnarounds = renderedRange ? [] : layout.turnarounds;
 
   function startBookingAt(pageX: number) {
     const tappedMs = convertXToTime(axis, scrollX.get() + Math.max(0, pageX - NAME_COLUMN_WIDTH));
@@ -112,7 +113,7 @@ export const DayLane = memo(function DayLane({
           )
         );
       })}
-      {layout.turnarounds.filter(isRendered).map(({ x, width }) => (
+      {turnarounds.map(({ x, width }) => (
         <Hatch
           key={x}
           variant="turnaround"

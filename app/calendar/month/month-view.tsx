@@ -31,7 +31,7 @@ import { PeriodSwipe } from "../period-swipe";
 import type { CalendarViewProps } from "../view-props";
 import { MonthGrid } from "./month-grid";
 
-const FIRST_PAINT_CARD_COUNT = 3;
+const FIRST_PAINT_CARD_COUNT = 2;
 
 const renderBooking = ({ item }: { item: BookingSummary }) => <BookingCard booking={item} />;
 const getBookingKey = (booking: BookingSummary) => booking.id;
