@@ -26,7 +26,6 @@ async def create_booking(
     await require_available(context, plan.lines)
 
     customer.last_active_at = context.now
-    await context.session.flush()
     booking = context.add_record(
         Booking,
         number=await increment_counter(context.session, context.business.id, "booking_number"),

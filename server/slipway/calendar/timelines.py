@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, exists, select
+from sqlalchemy import bindparam, case, exists, or_, select
 from sqlmodel import col
 
 from slipway.bookings.blocks import (
@@ -31,7 +31,10 @@ PENDING_BOOKING_IDS = select(col(Booking.id)).where(
     match_tenant(Booking), col(Booking.status) == inline_text("pending")
 )
 # An expired booking blocks nothing, even before the job releases it. Binds `now`.
-IS_NOT_EXPIRED = col(BookingLine.booking_id).not_in(PENDING_BOOKING_IDS.where(IS_EXPIRED))
+IS_NOT_EXPIRED = or_(
+    col(BookingLine.checked_out_at).is_not(None),
+    col(BookingLine.booking_id).not_in(PENDING_BOOKING_IDS.where(IS_EXPIRED)),
+)
 STATUS = case(
     (inline_text("reserved") != LINE_STATE, LINE_STATE),
     (col(BookingLine.booking_id).in_(PENDING_BOOKING_IDS), inline_text("pending")),

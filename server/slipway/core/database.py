@@ -10,7 +10,7 @@ SESSION_SETTINGS = {
     "timezone": "UTC",
     # JIT compilation costs more than any of this server's queries take to run.
     "jit": "off",
-    # The default assumes spinning disks, and so scans the whole fleet once per listed booking.
+    # The default assumes spinning disks, and so prefers slower bitmap scans for a few rows.
     "random_page_cost": "1.1",
     # Requests that wait for one business's stuck lock must not occupy the whole pool.
     "lock_timeout": "10s",

@@ -36,13 +36,13 @@ COUNT_UNPAID_BOOKINGS = (
 
 
 async def enforce_unpaid_limits(context: BusinessContext, phone: str, client_address: str) -> None:
-    """Refuse one more unpaid booking that is still to come for this phone or this client."""
+    """Refuse too many upcoming unpaid bookings, counting the new one, for a phone or a client."""
     result = await context.execute(
         COUNT_UNPAID_BOOKINGS, phone=phone, client_address=client_address, now=context.now
     )
     phone_count, client_count = result.one()
     max_client_count = MAX_UNPAID_COUNT_PER_CLIENT * context.settings.client_rate_limit_factor
-    if phone_count >= MAX_UNPAID_COUNT_PER_PHONE or client_count >= max_client_count:
+    if phone_count > MAX_UNPAID_COUNT_PER_PHONE or client_count > max_client_count:
         raise RateLimitedError(
             "too_many_unpaid_bookings",
             f"unpaid bookings are limited to {MAX_UNPAID_COUNT_PER_PHONE} per phone number"
@@ -76,12 +76,8 @@ async def create_online_booking(
         # The original error describes other customers' bookings.
         raise ConflictError(error.code, error.message) from None
 
-    # `create_booking` holds the booking number's lock, so concurrent requests count in turn.
     assert booking.contact_phone, "an online booking stores its contact details"
-    await enforce_unpaid_limits(context, booking.contact_phone, client_address)
-    if not awaits_deposit:
-        await enqueue_booking_email(context, booking.id, "confirmation")
-    return context.add_record(
+    online_booking = context.add_record(
         OnlineBooking,
         booking_id=booking.id,
         deposit_amount=quote.deposit_amount,
@@ -89,3 +85,8 @@ async def create_online_booking(
         client_address=client_address,
         ends_at=booking.ends_at,
     )
+    # `create_booking` holds the booking number's lock, so concurrent requests count in turn.
+    await enforce_unpaid_limits(context, booking.contact_phone, client_address)
+    if not awaits_deposit:
+        await enqueue_booking_email(context, booking.id, "confirmation")
+    return online_booking
