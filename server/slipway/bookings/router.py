@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from slipway.accounts.dependencies import OwnerContext, StaffContext
 from slipway.bookings import cancellation, creation, editing, planning
@@ -21,7 +21,7 @@ from slipway.bookings.responses import (
     HistoryEntryResponse,
     Quote,
 )
-from slipway.bookings.summaries import list_range_summaries
+from slipway.bookings.summaries import encode_range_summaries
 from slipway.core.dates import validate_date_range
 from slipway.core.idempotency import Idempotency
 from slipway.core.parameters import EndDate, RecordId, StartDate
@@ -33,13 +33,14 @@ MAX_DETAIL_DAY_COUNT = 7
 CONFLICT_RESPONSES: dict[int | str, dict[str, Any]] = {409: {"model": BookingConflictResponse}}
 
 
-@router.get("")
+@router.get("", response_model=list[BookingSummary])
 async def list_bookings(
     context: StaffContext, start_date: StartDate, end_date: EndDate
-) -> list[BookingSummary]:
+) -> Response:
     """Bookings that touch these business dates. A range with today adds all that are out."""
     validate_date_range(start_date, end_date, MAX_SUMMARY_DAY_COUNT)
-    return await list_range_summaries(context, start_date, end_date)
+    content = await encode_range_summaries(context, start_date, end_date)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/details")

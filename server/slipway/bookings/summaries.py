@@ -8,9 +8,11 @@ from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     Select,
+    Text,
     and_,
     bindparam,
     case,
+    cast,
     literal_column,
     or_,
     select,
@@ -114,6 +116,17 @@ def select_bookings(schema: type[BaseModel], **expressions: SqlExpression) -> Se
 
 SELECT_SUMMARIES = select_bookings(BookingSummary, lines=select_lines(BookingLineSummary))
 SELECT_RANGE_SUMMARIES = SELECT_SUMMARIES.where(MATCH_RANGE).order_by(*START_ORDER)
+RANGE_ROWS = SELECT_SUMMARIES.where(MATCH_RANGE).subquery()
+SELECT_RANGE_JSON = select(
+    cast(
+        build_json_array(
+            [column.label(column.name) for column in RANGE_ROWS.c],
+            RANGE_ROWS.c.starts_at,
+            RANGE_ROWS.c.number,
+        ),
+        Text,
+    )
+)
 
 
 def get_range_parameters(
@@ -146,6 +159,12 @@ async def list_range_summaries(
 ) -> list[BookingSummary]:
     parameters = get_range_parameters(context, start_date, end_date)
     return await fetch_summaries(context, SELECT_RANGE_SUMMARIES, **parameters)
+
+
+async def encode_range_summaries(context: BusinessContext, start_date: date, end_date: date) -> str:
+    """`list_range_summaries` as JSON from PostgreSQL, which spares a model per booking and line."""
+    parameters = get_range_parameters(context, start_date, end_date)
+    return str((await context.execute(SELECT_RANGE_JSON, **parameters)).scalar_one())
 
 
 async def list_customer_bookings(

@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import ARRAY, DateTime, bindparam, distinct, func, select, true
+from sqlalchemy import JSON, DateTime, bindparam, column, distinct, func, select, true
 from sqlmodel import col
 
 from slipway.bookings.blocks import OCCUPIED_FROM, OCCUPIED_UNTIL, match_occupied_range
@@ -20,13 +20,16 @@ from slipway.core.queries import match_ids
 from slipway.fleet.models import FleetItem, FleetItemType
 from slipway.unavailability.periods import list_overlapping_periods
 
-DAY_COLUMN_NAMES = ("starts_at", "ends_at", "opens_at", "closes_at")
+# One JSON parameter encodes much faster than an array of timestamps per column.
 DAYS = (
-    func.unnest(
-        *(bindparam(name, type_=ARRAY(DateTime(timezone=True))) for name in DAY_COLUMN_NAMES)
+    func.json_to_recordset(bindparam("days", type_=JSON))
+    .table_valued(
+        *(
+            column(name, DateTime(timezone=True))
+            for name in ("starts_at", "ends_at", "opens_at", "closes_at")
+        )
     )
-    .table_valued(*DAY_COLUMN_NAMES, with_ordinality="position")
-    .render_derived("day")
+    .render_derived("day", with_types=True)
 )
 BOOKED_TIME = func.greatest(
     func.least(OCCUPIED_UNTIL, DAYS.c.closes_at) - func.greatest(OCCUPIED_FROM, DAYS.c.opens_at),
@@ -47,7 +50,7 @@ ITEM_TOTALS = SELECT_DAY_TOTALS.where(
     match_ids(col(BookingLine.fleet_item_id), "fleet_item_ids")
 ).lateral()
 SELECT_FLEET_TOTALS, SELECT_ITEM_TOTALS = (
-    select(totals).join_from(DAYS, totals, true()).order_by(DAYS.c.position)
+    select(totals).join_from(DAYS, totals, true()).order_by(DAYS.c.starts_at)
     for totals in (FLEET_TOTALS, ITEM_TOTALS)
 )
 SELECT_FLEET_ITEMS = select(col(FleetItem.id), col(FleetItem.type), col(FleetItem.status)).where(
@@ -72,7 +75,7 @@ async def list_day_loads(
     ]
     totals = await context.execute(
         SELECT_ITEM_TOTALS if item_type else SELECT_FLEET_TOTALS,
-        **{name: [getattr(day, name) for day in days] for name in DAY_COLUMN_NAMES},
+        days=days,
         fleet_item_ids=list(statuses),
         now=context.now,
     )

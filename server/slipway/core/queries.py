@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
+from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
@@ -39,11 +40,12 @@ def get_schema_columns(
 
 
 def build_json_object(columns: Iterable[Label[Any]]) -> ColumnElement[Any]:
+    """An object with the API's camelCase keys."""
     arguments: list[ColumnElement[Any]] = []
     for column in columns:
         # A JSON number would be parsed as a float and lose its scale.
         value = cast(column, Text) if isinstance(column.type, Numeric) else column
-        arguments += [inline_text(column.name), value]
+        arguments += [inline_text(to_camel(column.name)), value]
     return func.json_build_object(*arguments)
 
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from slipway.bookings.responses import BookingSummary
 from tests.support.api import read_error
 from tests.support.clock import TEST_DATE
 
@@ -51,3 +52,10 @@ async def test_list_takes_one_query_after_authentication(owner, jet_ski, record_
     with record_queries() as statements:
         await list_numbers(owner, TEST_DATE, path)
     assert len(statements) == 2
+
+
+async def test_list_holds_the_same_values_as_the_detail(owner, booking):
+    [listed] = await owner.get_json("/bookings", startDate=str(TEST_DATE), endDate=str(TEST_DATE))
+    summary = BookingSummary.model_validate(booking)
+    assert BookingSummary.model_validate(listed) == summary
+    assert listed.keys() == summary.model_dump().keys()
