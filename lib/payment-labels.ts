@@ -15,6 +15,6 @@ export const ADJUSTMENT_KIND_LABELS: Record<AdjustmentKind, string> = {
   late: "Late return",
   damage: "Damage",
   lost_item: "Lost item",
-  other: "Other charge",
+  other: "Extra charge",
   discount: "Discount",
 };

@@ -26,6 +26,7 @@ export function mockBusinessApi(): void {
 
   mockCalendar();
   mockBookingFormApi();
+  mockApi.GET("/business/currency-status", { isFixed: true });
   mockApi.GET("/assistant/messages", [buildAssistantMessage()]);
   mockApi.GET("/bookings", [booking]);
   mockApi.GET("/bookings/{id}", booking);
