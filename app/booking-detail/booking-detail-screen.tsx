@@ -19,7 +19,6 @@ import {
 } from "@/components/ui";
 import { radii, sizes } from "@/constants/theme";
 import { useBookingQuery } from "@/hooks/use-bookings";
-import { useHasPainted } from "@/hooks/use-has-painted";
 import { useWithPendingChanges } from "@/hooks/use-pending-changes";
 import { isApiError } from "@/lib/api/errors";
 import type { BookingLineDetail } from "@/lib/api/schema";
@@ -35,7 +34,6 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
   const { bookingId } = route.params;
   const bookingQuery = useBookingQuery(bookingId);
   const booking = useWithPendingChanges(bookingQuery.data);
-  const hasPainted = useHasPainted();
   const [sheet, setSheet] = useState<BookingSheet | null>(null);
 
   if (isApiError(bookingQuery.error) && bookingQuery.error.status === 404) {
@@ -104,14 +102,10 @@ export function BookingDetailScreen({ navigation, route }: ScreenProps<"BookingD
               ))}
               <BookingLedger booking={loadedBooking} />
             </Card>
-            {hasPainted && (
-              <>
-                <BookingWaiversCard booking={loadedBooking} />
-                {!loadedBooking.reviewFlag && <BookingInspectionsCard booking={loadedBooking} />}
-                <BookingMessagesCard booking={loadedBooking} />
-                <BookingSheets booking={loadedBooking} sheet={sheet} onChange={setSheet} />
-              </>
-            )}
+            <BookingWaiversCard booking={loadedBooking} />
+            {!loadedBooking.reviewFlag && <BookingInspectionsCard booking={loadedBooking} />}
+            <BookingMessagesCard booking={loadedBooking} />
+            <BookingSheets booking={loadedBooking} sheet={sheet} onChange={setSheet} />
           </>
         )}
       </QueryState>

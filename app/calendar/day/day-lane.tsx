@@ -39,7 +39,7 @@ interface DayLaneProps {
   /** Maintenance has no start time, so it is not drawn on past days. */
   isPastDay: boolean;
   liftedLineId: string | undefined;
-  /** Set for the first paint, which has only the blocks in this range and no turnarounds. */
+  /** Limits the blocks to those in this range. */
   renderedRange: HorizontalRange | undefined;
   scrollX: SharedValue<number>;
   actions: LaneActions;
@@ -64,7 +64,6 @@ export const DayLane = memo(function DayLane({
 
   const isRendered = (range: HorizontalRange) =>
     !renderedRange || rangesIntersect(range, renderedRange);
-  const turnarounds = renderedRange ? [] : layout.turnarounds;
 
   function startBookingAt(pageX: number) {
     const tappedMs = convertXToTime(axis, scrollX.get() + Math.max(0, pageX - NAME_COLUMN_WIDTH));
@@ -113,7 +112,7 @@ export const DayLane = memo(function DayLane({
           )
         );
       })}
-      {turnarounds.map(({ x, width }) => (
+      {layout.turnarounds.filter(isRendered).map(({ x, width }) => (
         <Hatch
           key={x}
           variant="turnaround"

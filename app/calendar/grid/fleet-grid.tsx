@@ -5,7 +5,6 @@ import Animated from "react-native-reanimated";
 import { CraftIcon, Text, useRefreshControl } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import type { FleetItem } from "@/hooks/use-fleet-items";
-import { useHasPainted } from "@/hooks/use-has-painted";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { FLEET_ITEM_TYPE_LABELS } from "@/lib/fleet-item-types";
 
@@ -31,7 +30,6 @@ export function FleetGrid({ rows, scroll, date, legend, onRefresh, children }: F
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const [selectedItem, setSelectedItem] = useState<FleetItem | null>(null);
-  const hasPainted = useHasPainted();
   const { scrollRef, contentOffset, onLayout } = scroll;
   const { mountedRows, onScroll } = useRowWindow(rows, date, scroll);
   return (
@@ -59,7 +57,7 @@ export function FleetGrid({ rows, scroll, date, legend, onRefresh, children }: F
           </View>
           <MountedRowsContext value={mountedRows}>{children}</MountedRowsContext>
         </View>
-        <View style={styles.footer}>{hasPainted && legend}</View>
+        <View style={styles.footer}>{legend}</View>
       </Animated.ScrollView>
       {selectedItem && (
         <FleetItemActions
