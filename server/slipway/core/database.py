@@ -8,6 +8,7 @@ from slipway.core.settings import DatabaseSettings
 
 SESSION_SETTINGS = {
     "timezone": "UTC",
+    "datestyle": "ISO",
     # JIT compilation costs more than any of this server's queries take to run.
     "jit": "off",
     # The default assumes spinning disks, and so prefers slower bitmap scans for a few rows.

@@ -23,6 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Mapped
 from sqlmodel import SQLModel
+from sqlmodel.sql.sqltypes import UTCDateTime
 
 SqlExpression = ColumnExpressionArgument[Any]
 
@@ -39,13 +40,22 @@ def get_schema_columns(
     return [column.label(name) for name, column in columns.items()]
 
 
+def encode_json_value(column: Label[Any]) -> ColumnElement[Any]:
+    """Write amounts and times as Pydantic does, so that every route agrees on their form."""
+    if isinstance(column.type, Numeric):
+        # A JSON number would be parsed as a float and lose its scale.
+        return cast(column, Text)
+    if isinstance(column.type, UTCDateTime):
+        iso_time = func.replace(cast(column, Text), inline_text(" "), inline_text("T"))
+        return func.replace(iso_time, inline_text("+00"), inline_text("Z"))
+    return column
+
+
 def build_json_object(columns: Iterable[Label[Any]]) -> ColumnElement[Any]:
     """An object with the API's camelCase keys."""
     arguments: list[ColumnElement[Any]] = []
     for column in columns:
-        # A JSON number would be parsed as a float and lose its scale.
-        value = cast(column, Text) if isinstance(column.type, Numeric) else column
-        arguments += [inline_text(to_camel(column.name)), value]
+        arguments += [inline_text(to_camel(column.name)), encode_json_value(column)]
     return func.json_build_object(*arguments)
 
 
